@@ -1,0 +1,12 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testEnvironment: '<rootDir>/test/support/environment.js',
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  testTimeout: 120_000,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|immer|react-redux|gifted-charts-core|reanimated-color-picker|lucide-react-native|p-timeout))',
+  ],
+};

@@ -1,0 +1,2 @@
+export type PlaybackStatus =
+  'idle' | 'playing' | 'paused' | 'fading' | 'soothing';

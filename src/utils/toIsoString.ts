@@ -1,0 +1,3 @@
+export function toIsoString(timeMs: number): string {
+  return new Date(timeMs).toISOString();
+}
