@@ -8,6 +8,8 @@ export type AudioEvent =
   | {type: 'remotePause'}
   | {type: 'remoteStop'}
   | {type: 'remoteNext'}
+  /** Asleep or Awake was pressed on Android's lock-screen card. */
+  | {type: 'remoteSleepToggle'}
   /** A call or an alarm took the output. The receiver must call `pause`. */
   | {type: 'interruptionStart'}
   /** The interruption ended and the system allows the sound to resume. */
@@ -15,6 +17,13 @@ export type AudioEvent =
   /** The sound must stay paused: headphones were disconnected, or another app took the output for good. */
   | {type: 'outputLoss'}
   | {type: 'error'};
+
+export type LockScreenCard = {
+  /** The line under the sound's name. */
+  subtitle: string;
+  /** Selects the icon of the Asleep/Awake button, which only Android shows. */
+  isAsleep: boolean;
+};
 
 /** Callers await each call before making the next. A call rejects when the player fails. */
 export type AudioPlayer = {
@@ -27,7 +36,7 @@ export type AudioPlayer = {
   stop: () => Promise<void>;
   setVolume: (gain: number) => Promise<void>;
   setRate: (rate: number) => Promise<void>;
-  /** Sets the line under the sound's name on the lock-screen card. It outlasts `loadSound`. */
-  setCardSubtitle: (subtitle: string) => Promise<void>;
+  /** The card outlasts `loadSound`. */
+  setCard: (card: LockScreenCard) => Promise<void>;
   subscribe: Subscribe<AudioEvent>;
 };
