@@ -1,0 +1,109 @@
+import {getActivityKind} from './activities';
+import {forEachInBatches, type OnBatchEnd} from './batches';
+import {NO_COLUMN} from './columns';
+import {
+  createFailure,
+  type ImportFailure,
+  type SkippedRow,
+} from './importResult';
+import {getCell} from './rows';
+import type {TableRow} from './tables';
+import {memoizeByText} from './text';
+import {parseOffsetMs, parseTimestamp, type Timestamp} from './timestamps';
+
+export type SleepRow = {row: TableRow; start: Timestamp; end: Timestamp};
+
+type Selection = {
+  sleepRows: SleepRow[];
+  skippedRows: SkippedRow[];
+  ignoredRowCount: number;
+  /** The distinct dates of all rows. Those of other activities also show the date order. */
+  dateTexts: string[];
+};
+
+function readTimestamp(
+  row: TableRow,
+  timeIndex: number,
+  dateIndex: number,
+): Timestamp {
+  const {isUtc, columns} = row.table;
+  return parseTimestamp(
+    getCell(row, timeIndex),
+    dateIndex === timeIndex ? '' : getCell(row, dateIndex),
+    isUtc ? 0 : parseOffsetMs(getCell(row, columns.offset)),
+  );
+}
+
+function addChild(childrenByKey: Map<string, string>, child: string) {
+  if (child !== '') {
+    childrenByKey.set(child.toLowerCase(), child);
+  }
+}
+
+/** Separates the sleep rows from other activities, and requires them to be of one child. */
+export async function selectSleepRows(
+  rows: readonly TableRow[],
+  onBatchEnd: OnBatchEnd,
+): Promise<Selection | ImportFailure> {
+  const getKind = memoizeByText(getActivityKind);
+  const sleepRows: SleepRow[] = [];
+  const skippedRows: SkippedRow[] = [];
+  const dateTexts = new Set<string>();
+  const childNames = new Map<string, string>();
+  const childIds = new Map<string, string>();
+
+  function isSleep(row: TableRow): boolean {
+    const {columns, otherActivityHeading} = row.table;
+    const isSleepActivity =
+      columns.activity === NO_COLUMN
+        ? otherActivityHeading === undefined
+        : getKind(getCell(row, columns.activity)) === 'sleep';
+    return isSleepActivity && getKind(getCell(row, columns.stage)) !== 'awake';
+  }
+
+  function addDate(timestamp: Timestamp) {
+    if (timestamp.kind === 'clock') {
+      dateTexts.add(timestamp.dateText);
+    }
+  }
+
+  await forEachInBatches(
+    rows,
+    row => {
+      const {columns} = row.table;
+      const start = readTimestamp(row, columns.start, columns.startDate);
+      const end = readTimestamp(row, columns.end, columns.endDate);
+      addDate(start);
+      addDate(end);
+
+      if (isSleep(row)) {
+        sleepRows.push({row, start, end});
+        addChild(childNames, getCell(row, columns.child));
+        addChild(childIds, getCell(row, columns.childId));
+      } else if (
+        columns.activity !== NO_COLUMN &&
+        getCell(row, columns.activity) === ''
+      ) {
+        skippedRows.push({
+          lineNumber: row.lineNumber,
+          reason: {code: 'missingValue', field: 'activity'},
+        });
+      }
+    },
+    onBatchEnd,
+  );
+
+  const children = [childNames, childIds].find(({size}) => size > 1);
+  if (children) {
+    return createFailure({
+      code: 'multipleChildren',
+      childNames: [...children.values()],
+    });
+  }
+  return {
+    sleepRows,
+    skippedRows,
+    ignoredRowCount: rows.length - sleepRows.length - skippedRows.length,
+    dateTexts: [...dateTexts],
+  };
+}

@@ -1,0 +1,130 @@
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../constants/time';
+
+/** The leading digits exclude compact dates such as 202505132015. */
+const UNIX_SECONDS = /^([12]\d|[3-9])\d{8}(\.\d+)?$/;
+const UNIX_MILLISECONDS = /^([12]\d|[3-9])\d{11}(\.0+)?$/;
+const OFFSET =
+  /^\(?(?:z|utc|gmt)?(?:([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)?\)?$/i;
+
+const MERIDIEM = String.raw`\s*([ap])\.?\s?m\.?`;
+const ZONE = String.raw`\s*(\(?(?:utc|gmt)?[+-][\d:]+\)?|\(?(?:z|utc|gmt)\)?)`;
+
+/** Each pattern captures hour, minute, second, fraction, meridiem and zone. */
+const TIME_PATTERNS = [
+  // 20:15, 8:15:30.250 PM +02:00
+  String.raw`(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:${MERIDIEM})?(?:${ZONE})?(?=$|[\s,])`,
+  // 20.15 and 20h15, only at the end, where they cannot be the start of a date
+  String.raw`(\d\d?)[.h](\d\d)(?:\.(\d\d)(?:[.,](\d+))?)?(?:${MERIDIEM})?(?:${ZONE})?$`,
+  // 8 PM
+  String.raw`(\d\d?)()()()${MERIDIEM}(?:${ZONE})?$`,
+].map(source => new RegExp(String.raw`(?:^|,?\s|,|t)${source}`, 'i'));
+
+export type ClockTimestamp = {
+  kind: 'clock';
+  /** Empty if the row gives the time alone. */
+  dateText: string;
+  /** The clock reading, as milliseconds after 00:00. */
+  clockMs: number;
+  /** The UTC offset, or null for local time. */
+  offsetMs: number | null;
+};
+
+/** A cell whose date is still text, because the date order depends on the whole file. */
+export type Timestamp =
+  | ClockTimestamp
+  | {kind: 'unix'; timeMs: number}
+  | {kind: 'empty'}
+  | {kind: 'unreadable'};
+
+/** Parses `Z`, `UTC`, `+0200` or `(UTC+02:00)`. Returns null for any other text. */
+export function parseOffsetMs(text: string): number | null {
+  const match = text === '' ? null : OFFSET.exec(text);
+  if (!match) {
+    return null;
+  }
+  const [, sign, hours = 0, minutes = 0] = match;
+  const offsetMs = Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
+  return sign === '-' ? -offsetMs : offsetMs;
+}
+
+/** Accepts a 24 h value with a redundant meridiem, such as `13:30 PM`. Returns NaN for a contradictory one. */
+function getHourOfDay(hour: number, meridiem: string | undefined): number {
+  switch (meridiem?.toLowerCase()) {
+    case 'a':
+      return hour <= 12 ? hour % 12 : NaN;
+    case 'p':
+      return hour >= 1 && hour <= 23 ? (hour % 12) + 12 : NaN;
+    default:
+      return hour <= 23 ? hour : NaN;
+  }
+}
+
+/** The defaults come from other columns, and apply where `text` has no date or offset of its own. */
+export function parseTimestamp(
+  text: string,
+  defaultDateText: string,
+  defaultOffsetMs: number | null,
+): Timestamp {
+  if (text === '') {
+    return {kind: 'empty'};
+  }
+  if (UNIX_MILLISECONDS.test(text)) {
+    return {kind: 'unix', timeMs: Number(text)};
+  }
+  if (UNIX_SECONDS.test(text)) {
+    return {kind: 'unix', timeMs: Math.round(Number(text) * SECOND_MS)};
+  }
+
+  const match = matchTime(text);
+  if (!match) {
+    return {kind: 'unreadable'};
+  }
+  const [timeText, hour, minute, second = 0, fraction = 0, meridiem, zone] =
+    match;
+  const hourOfDay = getHourOfDay(Number(hour), meridiem);
+  const offsetMs = zone ? parseOffsetMs(zone) : defaultOffsetMs;
+  if (
+    Number.isNaN(hourOfDay) ||
+    Number(minute) > 59 ||
+    Number(second) > 59 ||
+    (zone && offsetMs === null)
+  ) {
+    return {kind: 'unreadable'};
+  }
+  const dateText =
+    text.slice(0, match.index) + text.slice(match.index + timeText.length);
+  return {
+    kind: 'clock',
+    dateText: dateText.trim() || defaultDateText,
+    clockMs:
+      hourOfDay * HOUR_MS +
+      Number(minute) * MINUTE_MS +
+      Number(second) * SECOND_MS +
+      Math.round(Number(`0.${fraction}`) * SECOND_MS),
+    offsetMs,
+  };
+}
+
+function matchTime(text: string): RegExpExecArray | null {
+  for (const pattern of TIME_PATTERNS) {
+    const match = pattern.exec(text);
+    if (match) {
+      return match;
+    }
+  }
+  return null;
+}
+
+/** Returns the instant of a clock reading on the local calendar day of `date`. A repeated local time is its first occurrence. */
+export function getInstantMs(
+  date: Date,
+  {clockMs, offsetMs}: ClockTimestamp,
+): number {
+  const year = date.getFullYear();
+  const month = date.getMonth();
+  const day = date.getDate();
+  // The constructor carries `clockMs` into hours before it applies the time zone.
+  return offsetMs === null
+    ? new Date(year, month, day, 0, 0, 0, clockMs).getTime()
+    : Date.UTC(year, month, day) + clockMs - offsetMs;
+}

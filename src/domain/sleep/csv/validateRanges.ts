@@ -1,0 +1,73 @@
+import {toIsoString} from '../../../utils/toIsoString';
+import type {SleepInterval} from '../sleepEntry';
+import {validateEntry} from '../validateEntry';
+import {forEachInBatches, sortInBatches, type OnBatchEnd} from './batches';
+import type {SkippedRow, SkipReason} from './importResult';
+import type {RowRange} from './readRanges';
+import {compareRanges, type IntervalRange} from './sortedRanges';
+
+/** Open rows come last, so that one cannot cause a finished row to be skipped. */
+function compareRows(first: RowRange, second: RowRange): number {
+  return (
+    Number(first.endMs === Infinity) - Number(second.endMs === Infinity) ||
+    compareRanges(first, second)
+  );
+}
+
+/**
+ * Validates each row against its two neighbours: the last accepted row, and the
+ * first of `existingRanges` (sorted by start) that ends after the row starts.
+ */
+export async function validateRanges(
+  ranges: readonly RowRange[],
+  {
+    existingRanges,
+    nowMs,
+  }: {existingRanges: readonly IntervalRange[]; nowMs: number},
+  onBatchEnd: OnBatchEnd,
+): Promise<{intervals: SleepInterval[]; skippedRows: SkippedRow[]}> {
+  const intervals: SleepInterval[] = [];
+  const skippedRows: SkippedRow[] = [];
+  const findForFinishedRow = createNeighbourFinder(existingRanges);
+  const findForOpenRow = createNeighbourFinder(existingRanges);
+
+  await forEachInBatches(
+    await sortInBatches(ranges, compareRows, () => onBatchEnd(0)),
+    ({lineNumber, startMs, endMs}) => {
+      const isOpen = endMs === Infinity;
+      const interval = {
+        startAt: toIsoString(startMs),
+        endAt: isOpen ? null : toIsoString(endMs),
+      };
+      const existing = isOpen
+        ? findForOpenRow(startMs)
+        : findForFinishedRow(startMs);
+      const neighbours = [existing?.interval, intervals.at(-1)].filter(
+        neighbour => neighbour !== undefined,
+      );
+      const reason: SkipReason | null =
+        existing?.startMs === startMs && existing.endMs === endMs
+          ? {code: 'duplicate'}
+          : validateEntry(interval, neighbours, nowMs);
+
+      if (reason) {
+        skippedRows.push({lineNumber, reason});
+      } else {
+        intervals.push(interval);
+      }
+    },
+    onBatchEnd,
+  );
+  return {intervals, skippedRows};
+}
+
+/** The returned function finds the first range that ends after `startMs`, which must not decrease between calls. */
+function createNeighbourFinder(sortedRanges: readonly IntervalRange[]) {
+  let index = 0;
+  return (startMs: number): IntervalRange | undefined => {
+    while ((sortedRanges[index]?.endMs ?? Infinity) <= startMs) {
+      index += 1;
+    }
+    return sortedRanges[index];
+  };
+}
