@@ -3,6 +3,9 @@
     <!-- Metro, in debug builds. The release manifest removes it. -->
     <uses-permission android:name="android.permission.INTERNET" />
 
+    <!-- Billing: an answer that Play gives offline neither verifies nor revokes a purchase. -->
+    <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
+
     <application
         android:name=".MainApplication"
         android:allowBackup="false"

@@ -5,4 +5,16 @@
     <uses-permission
         android:name="android.permission.INTERNET"
         tools:node="remove" />
+
+    <application>
+        <!-- Without a backend, the telemetry uploader of Play Billing discards its events. -->
+        <service
+            android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
+            android:exported="false"
+            tools:ignore="Instantiatable,MissingClass">
+            <meta-data
+                android:name="backend:com.google.android.datatransport.cct.CctBackendFactory"
+                tools:node="remove" />
+        </service>
+    </application>
 </manifest>
