@@ -6,6 +6,12 @@
     <!-- Billing: an answer that Play gives offline neither verifies nor revokes a purchase. -->
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
 
+    <!-- Cry response. -->
+    <uses-permission android:name="android.permission.RECORD_AUDIO" />
+    <uses-feature
+        android:name="android.hardware.microphone"
+        android:required="false" />
+
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
