@@ -12,6 +12,16 @@
         android:name="android.hardware.microphone"
         android:required="false" />
 
+    <!-- Playback and listening in the background, and commands while the screen is off. -->
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MICROPHONE" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" />
+
+    <!-- The live display, and its promotion to a Live Update. -->
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.POST_PROMOTED_NOTIFICATIONS" />
+
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -34,5 +44,16 @@
                 <category android:name="android.intent.category.LAUNCHER" />
             </intent-filter>
         </activity>
+
+        <service
+            android:name=".playback.PlaybackForegroundService"
+            android:exported="false"
+            android:foregroundServiceType="mediaPlayback|microphone" />
+        <receiver
+            android:name=".playback.NotificationDismissalReceiver"
+            android:exported="false" />
+        <receiver
+            android:name=".surface.ButtonTapReceiver"
+            android:exported="false" />
     </application>
 </manifest>
