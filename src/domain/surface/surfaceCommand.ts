@@ -1,5 +1,8 @@
 import * as v from 'valibot';
-import {SOUND_IDS} from '../sound/sounds';
+import {SECOND_MS} from '../../constants/time';
+import {colorHexSchema, soundIdSchema} from '../settings/settings';
+
+const PLAYBACK_COMMAND_LIFETIME_MS = 30 * SECOND_MS;
 
 /** The largest value that `Date` accepts. */
 const MAX_TIME_MS = 8.64e15;
@@ -17,12 +20,12 @@ const commandSchema = v.variant('type', [
   v.object({
     ...commonFields,
     type: v.literal('setSound'),
-    soundId: v.picklist(SOUND_IDS),
+    soundId: soundIdSchema,
   }),
   v.object({
     ...commonFields,
     type: v.literal('setColor'),
-    colorHex: v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i)),
+    colorHex: colorHexSchema,
   }),
   v.object({...commonFields, type: v.literal('setVolume'), volume: v.number()}),
   v.object({...commonFields, type: v.literal('logAsleep')}),
@@ -31,6 +34,11 @@ const commandSchema = v.variant('type', [
 
 /** States the intended result, never a toggle or a step. Swift and Kotlin write it as JSON. */
 export type SurfaceCommand = v.InferOutput<typeof commandSchema>;
+export type SleepCommand = Extract<
+  SurfaceCommand,
+  {type: 'logAsleep' | 'logAwake'}
+>;
+export type PlaybackCommand = Exclude<SurfaceCommand, SleepCommand>;
 
 /**
  * - `applied`: the state now matches the command. For a start, the sound is playing.
@@ -48,4 +56,18 @@ export function parseSurfaceCommand(
 ): SurfaceCommand | null {
   const result = v.safeParse(commandJsonSchema, commandJson);
   return result.success ? result.output : null;
+}
+
+export function isSleepCommand(
+  command: SurfaceCommand,
+): command is SleepCommand {
+  return command.type === 'logAsleep' || command.type === 'logAwake';
+}
+
+/** A command from the future has an unknown age, because the clock has moved back since. */
+export function isCommandExpired(
+  command: PlaybackCommand,
+  nowMs: number,
+): boolean {
+  return Math.abs(nowMs - command.issuedAtMs) > PLAYBACK_COMMAND_LIFETIME_MS;
 }

@@ -1,0 +1,46 @@
+import {addDays} from 'date-fns/addDays';
+import {MINUTE_MS} from '../../constants/time';
+
+export type TimePart = 'date' | 'time';
+
+/** Counts minutes on the local wall clock, so both passes through a repeated hour are equal. */
+function getWallMinutes(date: Date): number {
+  return Math.floor(date.getTime() / MINUTE_MS) - date.getTimezoneOffset();
+}
+
+/** Replaces the local date or the local time of `currentAt` with that of `pickedDate`. */
+export function replaceTimePart(
+  currentAt: string,
+  part: TimePart,
+  pickedDate: Date,
+): string {
+  const currentDate = new Date(currentAt);
+  const day = part === 'date' ? pickedDate : currentDate;
+  const time = part === 'time' ? pickedDate : currentDate;
+  const mergedDate = new Date(
+    day.getFullYear(),
+    day.getMonth(),
+    day.getDate(),
+    time.getHours(),
+    time.getMinutes(),
+  );
+
+  const wallMinutes = getWallMinutes(mergedDate);
+  if (wallMinutes === getWallMinutes(currentDate)) {
+    return currentAt;
+  }
+  // In a repeated hour, keep the UTC offset that the field already had.
+  const sameOffsetDate = new Date(
+    (wallMinutes + currentDate.getTimezoneOffset()) * MINUTE_MS,
+  );
+  const isOffsetValid = getWallMinutes(sameOffsetDate) === wallMinutes;
+  return (isOffsetValid ? sameOffsetDate : mergedDate).toISOString();
+}
+
+/** Returns the first instant after `startAt` that has the local time of `pickedDate`. */
+export function getFirstTimeAfter(startAt: string, pickedDate: Date): string {
+  const sameDayAt = replaceTimePart(startAt, 'time', pickedDate);
+  return Date.parse(sameDayAt) > Date.parse(startAt)
+    ? sameDayAt
+    : addDays(sameDayAt, 1).toISOString();
+}

@@ -1,0 +1,49 @@
+import {selectIsForeground} from '../selectors/app';
+import {selectShouldAnalyze, selectShouldCapture} from '../selectors/cry';
+import {setCapturing} from '../slices/crySlice';
+import {applyMicrophonePermission} from '../thunks/cry';
+import type {RootState, StartListening} from '../types';
+import {matchChange} from './predicates';
+
+/** Capture that the system refused or interrupted is retried on a return to the foreground. */
+function shouldUpdateCapture(
+  _action: unknown,
+  state: RootState,
+  previousState: RootState,
+) {
+  const shouldCapture = selectShouldCapture(state);
+  const hasEnteredForeground =
+    selectIsForeground(state) && !selectIsForeground(previousState);
+  return (
+    shouldCapture !== selectShouldCapture(previousState) ||
+    (shouldCapture && hasEnteredForeground)
+  );
+}
+
+export function addCryListeners(startListening: StartListening) {
+  startListening({
+    predicate: shouldUpdateCapture,
+    effect: async (
+      _action,
+      {cancelActiveListeners, dispatch, extra, getState, pause},
+    ) => {
+      cancelActiveListeners();
+      if (!selectShouldCapture(getState())) {
+        dispatch(setCapturing(false));
+        await extra.cryDetector.stopDetection();
+        return;
+      }
+      const result = await pause(extra.cryDetector.startDetection());
+      dispatch(setCapturing(result === 'started'));
+      if (result === 'permissionDenied') {
+        dispatch(applyMicrophonePermission(false));
+      }
+    },
+  });
+
+  startListening({
+    predicate: matchChange(selectShouldAnalyze),
+    effect: (_action, {extra, getState}) =>
+      extra.cryDetector.setAnalysisEnabled(selectShouldAnalyze(getState())),
+  });
+}

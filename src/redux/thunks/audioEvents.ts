@@ -1,0 +1,55 @@
+import type {AudioEvent} from '../../services/audio/AudioPlayer';
+import {selectIsAsleep} from '../selectors/sleepLog';
+import {recordPlayerError, stopPlayback} from '../slices/playbackSlice';
+import type {AppThunk} from '../types';
+import {checkDeadlines} from './deadlines';
+import {pausePlayback, startPlayback, stepSound} from './playback';
+import {logSleepTap} from './sleepLog';
+
+export function handlePlayerError(): AppThunk {
+  return dispatch => {
+    const nowMs = dispatch(checkDeadlines());
+    dispatch(recordPlayerError({nowMs}));
+  };
+}
+
+export function handleAudioEvent(event: AudioEvent): AppThunk {
+  return (dispatch, getState, {audioOutput}) => {
+    dispatch(checkDeadlines());
+    switch (event.type) {
+      case 'remotePlay':
+        dispatch(startPlayback());
+        break;
+      case 'remotePause':
+        dispatch(pausePlayback('user'));
+        break;
+      case 'remoteStop':
+        dispatch(stopPlayback());
+        break;
+      case 'remoteNext':
+        dispatch(stepSound(1));
+        break;
+      case 'remoteSleepToggle':
+        void dispatch(
+          logSleepTap(
+            selectIsAsleep(getState()) ? 'logAwake' : 'logAsleep',
+            'live',
+          ),
+        );
+        break;
+      case 'interruptionStart':
+        dispatch(pausePlayback('interruption'));
+        break;
+      case 'interruptionEnd':
+        if (getState().playback.pauseReason === 'interruption') {
+          dispatch(startPlayback());
+        }
+        break;
+      case 'outputLoss':
+        dispatch(pausePlayback('outputLoss'));
+        break;
+    }
+    // A progress event changes no state, but it advances the fade and the card's countdown.
+    void audioOutput.synchronize();
+  };
+}

@@ -1,0 +1,110 @@
+import {format} from 'date-fns/format';
+import uuid from 'react-native-uuid';
+import {yieldToEventLoop} from '../../domain/sleep/csv/batches';
+import {exportSleepCsv} from '../../domain/sleep/exportSleepCsv';
+import {
+  importSleepCsv,
+  type ImportOptions,
+  type ImportResult,
+  type ImportSuccess,
+} from '../../domain/sleep/importSleepCsv';
+import {
+  createPartition,
+  listEntries,
+  PARTITION_SIZE,
+  type Partition,
+} from '../../domain/sleep/partitions';
+import type {SleepEntry, SleepInterval} from '../../domain/sleep/sleepEntry';
+import {splitIntoBatches} from '../../utils/splitIntoBatches';
+import {toIsoString} from '../../utils/toIsoString';
+import {selectPartitions} from '../selectors/sleepLog';
+import {appendPartitions} from '../slices/sleepLogSlice';
+import type {AppThunk} from '../types';
+import {synchronizeLog, type LogUnreadable} from './sleepLog';
+import {saveSlice} from './storage';
+
+/** `checkedPartitions` is the log that the file was validated against. */
+export type ImportPreview = ImportSuccess & {checkedPartitions: Partition[]};
+
+export type PreviewResult =
+  ImportPreview | Exclude<ImportResult, ImportSuccess> | LogUnreadable;
+
+/** Rejects when the system's share dialog fails. */
+export function exportLog(): AppThunk<
+  Promise<{status: 'shared'} | LogUnreadable>
+> {
+  return async (dispatch, getState, {fileTransfer}) => {
+    if (!(await dispatch(synchronizeLog()))) {
+      return {status: 'logUnreadable'};
+    }
+    const csvText = await exportSleepCsv(
+      listEntries(selectPartitions(getState())),
+    );
+    await fileTransfer.shareCsv(
+      `lullbeat-sleep-${format(Date.now(), 'yyyy-MM-dd')}.csv`,
+      csvText,
+    );
+    return {status: 'shared'};
+  };
+}
+
+export function previewImport(
+  csvText: string,
+  options: Pick<ImportOptions, 'dateOrder' | 'onProgress'> = {},
+): AppThunk<Promise<PreviewResult>> {
+  return async (dispatch, getState) => {
+    if (!(await dispatch(synchronizeLog()))) {
+      return {status: 'logUnreadable'};
+    }
+    const checkedPartitions = selectPartitions(getState());
+    const result = await importSleepCsv(csvText, {
+      ...options,
+      existingEntries: listEntries(checkedPartitions),
+      nowMs: Date.now(),
+    });
+    return result.status === 'success'
+      ? {...result, checkedPartitions}
+      : result;
+  };
+}
+
+async function createImportedPartitions(
+  intervals: SleepInterval[],
+  onProgress?: (ratio: number) => void,
+) {
+  const updatedAt = toIsoString(Date.now());
+  const batches = splitIntoBatches(intervals, PARTITION_SIZE);
+  const partitions: Partition[] = [];
+  for (const batch of batches) {
+    const entries = batch.map((interval): SleepEntry => ({
+      id: uuid.v4(),
+      ...interval,
+      createdVia: 'app',
+      updatedAt,
+    }));
+    partitions.push(createPartition(entries));
+    onProgress?.(partitions.length / batches.length);
+    await yieldToEventLoop();
+  }
+  return partitions;
+}
+
+/** Adds all of the previewed entries, or none when the log has changed since the preview. */
+export function commitImport(
+  preview: ImportPreview,
+  onProgress?: (ratio: number) => void,
+): AppThunk<Promise<'imported' | 'outdated'>> {
+  return async (dispatch, getState) => {
+    const partitions = await createImportedPartitions(
+      preview.intervals,
+      onProgress,
+    );
+    await dispatch(synchronizeLog());
+    if (selectPartitions(getState()) !== preview.checkedPartitions) {
+      return 'outdated';
+    }
+    dispatch(appendPartitions(partitions));
+    await dispatch(saveSlice('sleepLog'));
+    return 'imported';
+  };
+}
