@@ -1,0 +1,55 @@
+import {XMLValidator} from 'fast-xml-parser';
+import {readText} from '../files';
+import type {Check} from '../types';
+import {compareLists, compareValues, findMatches} from './compare';
+import {project} from './project';
+
+const SCHEME_PATH =
+  'ios/Lullbeat.xcodeproj/xcshareddata/xcschemes/Lullbeat.xcscheme';
+const STOREKIT_FILE_NAME = 'Lullbeat.storekit';
+
+type StoreKitFile = {
+  products: {productID: string}[];
+  subscriptionGroups: {subscriptions: {productID: string}[]}[];
+};
+
+function findSchemeProblems(): string[] {
+  const scheme = readText(SCHEME_PATH);
+  const validation = XMLValidator.validate(scheme);
+  if (validation !== true) {
+    return [`${SCHEME_PATH}: ${validation.err.msg}`];
+  }
+  return [
+    ...findMatches(scheme, /BlueprintIdentifier = "(\w+)"/g)
+      .filter(id => !(id in project.objects))
+      .map(id => `${SCHEME_PATH}: unknown target ${id}`),
+    // Xcode resolves this path from inside Lullbeat.xcworkspace.
+    ...compareValues(
+      'StoreKitConfigurationFileReference',
+      findMatches(scheme, /FileReference\s+identifier = "(.+)"/g),
+      [`../${STOREKIT_FILE_NAME}`],
+    ),
+  ];
+}
+
+function findProductProblems(): string[] {
+  const {products, subscriptionGroups} = JSON.parse(
+    readText(`ios/${STOREKIT_FILE_NAME}`),
+  ) as StoreKitFile;
+  const subscriptions = subscriptionGroups.flatMap(
+    group => group.subscriptions,
+  );
+  return compareLists(
+    STOREKIT_FILE_NAME,
+    [...products, ...subscriptions].map(product => product.productID),
+    findMatches(
+      readText('ios/Lullbeat/Billing/StoreClient.swift'),
+      /"(app\.lullbeat\.\w+)"/g,
+    ),
+  );
+}
+
+export const schemeChecks: Check[] = [
+  {name: 'Xcode scheme', findProblems: findSchemeProblems},
+  {name: 'StoreKit products', findProblems: findProductProblems},
+];
