@@ -25,20 +25,30 @@ export function getActivityKind(text: string): ActivityKind {
   return isSleep && !NEGATION_WORD.test(name) ? 'sleep' : 'unknown';
 }
 
-/** Returns the column name or title that marks a table as the log of another activity. */
+/** Whether a column name or the title marks a table as a sleep log. */
+export function hasSleepHeading(
+  columnNames: readonly string[],
+  title: string,
+): boolean {
+  return (
+    getActivityKind(title) === 'sleep' ||
+    columnNames.some(name => SLEEP_WORD.test(normalizeName(name)))
+  );
+}
+
+/** Returns the title or column name that marks a table as the log of another activity. */
 export function findOtherActivityHeading(
   columnNames: readonly string[],
   title: string,
 ): string | undefined {
-  const names = columnNames.map(normalizeName);
-  if (names.some(name => SLEEP_WORD.test(name))) {
-    return undefined;
-  }
-  const columnIndex = names.findIndex(
-    name => OTHER_ACTIVITY_WORD.test(name) || FEEDING_COLUMN_WORD.test(name),
-  );
   const titleName = normalizeName(title);
-  const isOtherTitle =
-    OTHER_ACTIVITY_WORD.test(titleName) && !SLEEP_WORD.test(titleName);
-  return isOtherTitle ? title : columnNames[columnIndex];
+  if (OTHER_ACTIVITY_WORD.test(titleName) && !SLEEP_WORD.test(titleName)) {
+    return title;
+  }
+  return columnNames
+    .find(columnName => {
+      const name = normalizeName(columnName);
+      return OTHER_ACTIVITY_WORD.test(name) || FEEDING_COLUMN_WORD.test(name);
+    })
+    ?.trim();
 }

@@ -1,5 +1,5 @@
 const BATCH_SIZE = 500;
-const SORT_BATCH_SIZE = 4000;
+const SORT_BATCH_SIZE = 2500;
 
 /** Awaited between batches, with the completed ratio of the current stage. */
 export type OnBatchEnd = (ratio: number) => Promise<void>;

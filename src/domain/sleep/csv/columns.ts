@@ -57,13 +57,18 @@ export type Columns = Record<ColumnRole, number>;
 export const NO_COLUMN = -1;
 
 export function findColumns(columnNames: readonly string[]): Columns {
-  const names = columnNames.map(name =>
-    normalizeName(name).replace(NAME_SUFFIX, ''),
+  // A capital letter may start a word (`sleepStart`) or mean nothing (`stArt`).
+  const spellings = columnNames.map(name =>
+    [name, name.toLowerCase()].map(spelling =>
+      normalizeName(spelling).replace(NAME_SUFFIX, ''),
+    ),
   );
 
   function findIndex(...roles: ColumnRole[]): number {
     for (const pattern of roles.flatMap(role => COLUMN_PATTERNS[role])) {
-      const index = names.findIndex(name => pattern.test(name));
+      const index = spellings.findIndex(names =>
+        names.some(name => pattern.test(name)),
+      );
       if (index !== NO_COLUMN) {
         return index;
       }
@@ -88,4 +93,12 @@ export function findColumns(columnNames: readonly string[]): Columns {
 
 export function hasIntervalColumns({start, end, duration}: Columns): boolean {
   return start !== NO_COLUMN && (end !== NO_COLUMN || duration !== NO_COLUMN);
+}
+
+export function isRepeatedColumn(
+  columnNames: readonly string[],
+  columnIndex: number,
+): boolean {
+  const names = columnNames.map(normalizeName);
+  return names.filter(name => name === names[columnIndex]).length > 1;
 }

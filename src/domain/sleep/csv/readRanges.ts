@@ -2,9 +2,9 @@ import {addDays} from 'date-fns/addDays';
 
 import type {TimeRange} from '../sleepEntry';
 import {forEachInBatches, type OnBatchEnd} from './batches';
-import {parseDate} from './dates';
+import {parseDate, type FieldOrder} from './dates';
 import {parseDurationMs} from './durations';
-import type {DateOrder, SkippedRow, SkipReason} from './importResult';
+import type {SkippedRow, SkipReason} from './importResult';
 import {getCell} from './rows';
 import type {SleepRow} from './selectSleepRows';
 import type {TableRow} from './tables';
@@ -81,7 +81,7 @@ function readRange(
 /** Converts each sleep row to instants, or to the reason why it has none. */
 export async function readRanges(
   sleepRows: readonly SleepRow[],
-  {dateOrder, nowMs}: {dateOrder: DateOrder; nowMs: number},
+  {dateOrder, nowMs}: {dateOrder: FieldOrder; nowMs: number},
   onBatchEnd: OnBatchEnd,
 ): Promise<{ranges: RowRange[]; skippedRows: SkippedRow[]}> {
   const getDate = memoizeByText(text => parseDate(text, dateOrder, nowMs));

@@ -1,6 +1,6 @@
 import {getActivityKind} from './activities';
 import {forEachInBatches, type OnBatchEnd} from './batches';
-import {NO_COLUMN} from './columns';
+import {hasIntervalColumns, NO_COLUMN} from './columns';
 import {
   createFailure,
   type ImportFailure,
@@ -34,10 +34,12 @@ function readTimestamp(
   );
 }
 
-function addChild(childrenByKey: Map<string, string>, child: string) {
-  if (child !== '') {
-    childrenByKey.set(child.toLowerCase(), child);
-  }
+/** Merges the spellings of a name that differ only in letter case or Unicode form. */
+function getDistinctNames(names: Set<string>): string[] {
+  const namesByKey = new Map(
+    Array.from(names, name => [name.normalize().toLowerCase(), name]),
+  );
+  return [...namesByKey.values()].filter(name => name !== '');
 }
 
 /** Separates the sleep rows from other activities, and requires them to be of one child. */
@@ -49,8 +51,8 @@ export async function selectSleepRows(
   const sleepRows: SleepRow[] = [];
   const skippedRows: SkippedRow[] = [];
   const dateTexts = new Set<string>();
-  const childNames = new Map<string, string>();
-  const childIds = new Map<string, string>();
+  const childNames = new Set<string>();
+  const childIds = new Set<string>();
 
   function isSleep(row: TableRow): boolean {
     const {columns, otherActivityHeading} = row.table;
@@ -58,7 +60,11 @@ export async function selectSleepRows(
       columns.activity === NO_COLUMN
         ? otherActivityHeading === undefined
         : getKind(getCell(row, columns.activity)) === 'sleep';
-    return isSleepActivity && getKind(getCell(row, columns.stage)) !== 'awake';
+    return (
+      isSleepActivity &&
+      hasIntervalColumns(columns) &&
+      getKind(getCell(row, columns.stage)) !== 'awake'
+    );
   }
 
   function addDate(timestamp: Timestamp) {
@@ -78,8 +84,11 @@ export async function selectSleepRows(
 
       if (isSleep(row)) {
         sleepRows.push({row, start, end});
-        addChild(childNames, getCell(row, columns.child));
-        addChild(childIds, getCell(row, columns.childId));
+        // A row without a start, such as a total, names no child.
+        if (start.kind === 'clock' || start.kind === 'unix') {
+          childNames.add(getCell(row, columns.child));
+          childIds.add(getCell(row, columns.childId));
+        }
       } else if (
         columns.activity !== NO_COLUMN &&
         getCell(row, columns.activity) === ''
@@ -93,12 +102,11 @@ export async function selectSleepRows(
     onBatchEnd,
   );
 
-  const children = [childNames, childIds].find(({size}) => size > 1);
+  const children = [childNames, childIds]
+    .map(getDistinctNames)
+    .find(names => names.length > 1);
   if (children) {
-    return createFailure({
-      code: 'multipleChildren',
-      childNames: [...children.values()],
-    });
+    return createFailure({code: 'multipleChildren', childNames: children});
   }
   return {
     sleepRows,

@@ -1,8 +1,13 @@
-import {findOtherActivityHeading, getActivityKind} from './activities';
+import {
+  findOtherActivityHeading,
+  getActivityKind,
+  hasSleepHeading,
+} from './activities';
 import {forEachInBatches, type OnBatchEnd} from './batches';
 import {
   findColumns,
   hasIntervalColumns,
+  isRepeatedColumn,
   NO_COLUMN,
   type Columns,
 } from './columns';
@@ -10,8 +15,10 @@ import {findDurationUnit, type DurationUnit} from './durations';
 import {getCell, type CsvRow} from './rows';
 import {normalizeName} from './text';
 
-const ACTIVITY_SAMPLE_ROW_COUNT = 50;
+const ACTIVITY_SAMPLE_PAIR_COUNT = 25;
+const COMPARED_COLUMN_COUNT = 12;
 const FREE_TEXT_COLUMN = /\b(notes?|comments?|tags?|details?|location)\b/;
+const TIME_VALUE = /^\d|\d:\d\d/;
 const UTC_COLUMN = /\b(utc|gmt)$/;
 
 /** What a header says about the rows below it. Some files have one table per activity. */
@@ -26,21 +33,40 @@ export type Table = {
 
 export type TableRow = CsvRow & {table: Table};
 
+/** A title is a row with one cell, unless that is the start of an open sleep. */
 function getTitle(row: CsvRow | undefined): string {
   const texts = row?.cells.map(cell => cell.trim()).filter(Boolean) ?? [];
-  return texts.length === 1 ? texts.join('') : '';
+  const [text = ''] = texts;
+  return texts.length === 1 && !TIME_VALUE.test(text) ? text : '';
 }
 
-/** Finds an activity column of any name: most of its values are activities, and one is sleep. */
-function inferActivityColumn(header: CsvRow, sampleRows: CsvRow[]): number {
+/** Samples evenly, because some trackers group their rows by activity. */
+function getSampleRows(rows: CsvRow[]): CsvRow[] {
+  const step = Math.ceil(rows.length / ACTIVITY_SAMPLE_PAIR_COUNT);
+  // Adjacent pairs include both activities of a log that alternates between two.
+  return rows.filter((_, index) => index % step < 2);
+}
+
+/**
+ * Finds an activity column of any name: most of its values are activities.
+ * In a sleep log one must be sleep, or the column says how the baby was settled.
+ */
+function inferActivityColumn(
+  header: CsvRow,
+  sampleRows: CsvRow[],
+  isSleepLog: boolean,
+): number {
   return header.cells.findIndex((name, columnIndex) => {
-    if (FREE_TEXT_COLUMN.test(normalizeName(name))) {
+    if (TIME_VALUE.test(name) || FREE_TEXT_COLUMN.test(normalizeName(name))) {
       return false;
     }
     const kinds = sampleRows
       .map(row => getActivityKind(getCell(row, columnIndex)))
       .filter(kind => kind !== 'unknown');
-    return kinds.includes('sleep') && kinds.length > sampleRows.length / 2;
+    return (
+      kinds.length > sampleRows.length / 2 &&
+      (!isSleepLog || kinds.includes('sleep'))
+    );
   });
 }
 
@@ -50,8 +76,13 @@ function createTable(
   sampleRows: CsvRow[],
 ): Table {
   const columns = findColumns(header.cells);
-  if (columns.activity === NO_COLUMN) {
-    columns.activity = inferActivityColumn(header, sampleRows);
+  const isSleepLog = hasSleepHeading(header.cells, title);
+  // A repeated name, such as `Event`, lists details of the sleep and not its activity.
+  if (
+    columns.activity === NO_COLUMN ||
+    isRepeatedColumn(header.cells, columns.activity)
+  ) {
+    columns.activity = inferActivityColumn(header, sampleRows, isSleepLog);
   }
   if (columns.child === columns.activity) {
     columns.child = NO_COLUMN;
@@ -62,16 +93,35 @@ function createTable(
     durationUnit: findDurationUnit(getCell(header, columns.duration)),
     isUtc: UTC_COLUMN.test(normalizeName(getCell(header, columns.start))),
     otherActivityHeading:
-      columns.activity === NO_COLUMN
+      columns.activity === NO_COLUMN && !isSleepLog
         ? findOtherActivityHeading(header.cells, title)
         : undefined,
   };
 }
 
-function isHeader(row: CsvRow, currentTable: Table): boolean {
-  // The digit test spares data rows the much slower column search.
+/** Some trackers repeat the header above every row, with other trailing columns each time. */
+function isRepeatedHeader(row: CsvRow, {header}: Table): boolean {
+  for (let index = 0; index < COMPARED_COLUMN_COUNT; index += 1) {
+    if (getCell(row, index) !== getCell(header, index)) {
+      return false;
+    }
+  }
+  return true;
+}
+
+function isHeader(row: CsvRow, table: Table): boolean {
+  const {start, end, duration} = table.columns;
+  const startCell = getCell(row, start);
+  // These two tests spare data rows the much slower column search.
+  const hasTimeValue = /\d/.test(
+    startCell || getCell(row, end) || getCell(row, duration),
+  );
+  if (hasTimeValue || !/[a-z]/i.test(row.cells.join(''))) {
+    return false;
+  }
+  // A table without intervals, such as one of bottles, shares only the name of the start column.
   return (
-    !/\d/.test(getCell(row, currentTable.columns.start)) &&
+    startCell === getCell(table.header, start) ||
     hasIntervalColumns(findColumns(row.cells))
   );
 }
@@ -82,22 +132,31 @@ export async function assignTables(
   headerIndex: number,
   onBatchEnd: OnBatchEnd,
 ): Promise<TableRow[]> {
+  const header = rows[headerIndex];
+  if (!header) {
+    throw new RangeError(
+      `headerIndex must be below ${rows.length}, got ${headerIndex}`,
+    );
+  }
+  const bodyRows = rows.slice(headerIndex + 1);
   const tableRows: TableRow[] = [];
-  let previousRow = rows[headerIndex - 1];
-  let table: Table | undefined;
+  let table = createTable(
+    header,
+    getTitle(rows[headerIndex - 1]),
+    getSampleRows(bodyRows),
+  );
+  let previousRow = header;
 
   await forEachInBatches(
-    rows.slice(headerIndex),
+    bodyRows,
     row => {
-      if (!table) {
-        const sampleRows = rows.slice(
-          headerIndex + 1,
-          headerIndex + 1 + ACTIVITY_SAMPLE_ROW_COUNT,
-        );
-        table = createTable(row, getTitle(previousRow), sampleRows);
-      } else if (isHeader(row, table)) {
+      if (isRepeatedHeader(row, table) && getTitle(previousRow) === '') {
+        return;
+      }
+      if (isHeader(row, table)) {
         const title = getTitle(previousRow);
-        if (title !== '') {
+        if (title !== '' && previousRow !== table.header) {
+          // The title was appended as a row of the table above.
           tableRows.pop();
         }
         table = createTable(row, title, []);

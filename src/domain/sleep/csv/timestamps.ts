@@ -12,12 +12,15 @@ const ZONE = String.raw`\s*(\(?(?:utc|gmt)?[+-][\d:]+\)?|\(?(?:z|utc|gmt)\)?)`;
 /** Each pattern captures hour, minute, second, fraction, meridiem and zone. */
 const TIME_PATTERNS = [
   // 20:15, 8:15:30.250 PM +02:00
-  String.raw`(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:${MERIDIEM})?(?:${ZONE})?(?=$|[\s,])`,
-  // 20.15 and 20h15, only at the end, where they cannot be the start of a date
-  String.raw`(\d\d?)[.h](\d\d)(?:\.(\d\d)(?:[.,](\d+))?)?(?:${MERIDIEM})?(?:${ZONE})?$`,
+  String.raw`(?:^|,?\s|[,t])(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:${MERIDIEM})?(?:${ZONE})?(?=$|[\s,])`,
+  // 20.15 and 20h15, only after a date, where they cannot be a date or a decimal
+  String.raw`,?\s(\d\d?)[.h](\d\d)(?:\.(\d\d))?()(?:${MERIDIEM})?(?:${ZONE})?$`,
   // 8 PM
-  String.raw`(\d\d?)()()()${MERIDIEM}(?:${ZONE})?$`,
-].map(source => new RegExp(String.raw`(?:^|,?\s|,|t)${source}`, 'i'));
+  String.raw`(?:^|,?\s)(\d\d?)()()()${MERIDIEM}(?:${ZONE})?$`,
+].map(source => new RegExp(source, 'i'));
+
+/** In `9:15-10:00`, the second time is not a UTC offset. */
+const TIME_RANGE = /^\d\d?:\d\d\s*-/;
 
 export type ClockTimestamp = {
   kind: 'clock';
@@ -76,7 +79,7 @@ export function parseTimestamp(
   }
 
   const match = matchTime(text);
-  if (!match) {
+  if (!match || TIME_RANGE.test(text)) {
     return {kind: 'unreadable'};
   }
   const [timeText, hour, minute, second = 0, fraction = 0, meridiem, zone] =

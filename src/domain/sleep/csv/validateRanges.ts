@@ -8,10 +8,11 @@ import {compareRanges, type IntervalRange} from './sortedRanges';
 
 /** Open rows come last, so that one cannot cause a finished row to be skipped. */
 function compareRows(first: RowRange, second: RowRange): number {
-  return (
-    Number(first.endMs === Infinity) - Number(second.endMs === Infinity) ||
-    compareRanges(first, second)
-  );
+  const isFirstOpen = first.endMs === Infinity;
+  if (isFirstOpen === (second.endMs === Infinity)) {
+    return compareRanges(first, second);
+  }
+  return isFirstOpen ? 1 : -1;
 }
 
 /**

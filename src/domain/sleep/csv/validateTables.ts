@@ -1,9 +1,8 @@
-import {NO_COLUMN} from './columns';
+import {isRepeatedColumn, NO_COLUMN} from './columns';
 import {isBareNumber} from './durations';
 import type {ImportError} from './importResult';
 import {getCell} from './rows';
 import type {TableRow} from './tables';
-import {normalizeName} from './text';
 
 /** Returns the reason why the file's first sleep table cannot be read, or null. */
 export function validateTables(rows: readonly TableRow[]): ImportError | null {
@@ -14,12 +13,9 @@ export function validateTables(rows: readonly TableRow[]): ImportError | null {
   }
 
   const {header, columns, durationUnit} = table;
-  const startName = getCell(header, columns.start);
-  const lastStartIndex = header.cells
-    .map(normalizeName)
-    .lastIndexOf(normalizeName(startName));
-  if (lastStartIndex !== columns.start) {
-    return {code: 'duplicateColumn', columnName: startName};
+  if (isRepeatedColumn(header.cells, columns.start)) {
+    const columnName = getCell(header, columns.start);
+    return {code: 'duplicateColumn', columnName};
   }
 
   if (columns.end === NO_COLUMN && !durationUnit) {

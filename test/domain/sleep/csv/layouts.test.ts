@@ -1,0 +1,185 @@
+import {importLines, NIGHT, NIGHT_ROW, ONLY_NIGHT} from './importLines';
+
+describe('tracker layouts', () => {
+  it.each([
+    [
+      'Huckleberry',
+      '"Type","Start","End","Duration","Start Condition","Start Location","End Condition","Notes"',
+      '"Sleep","2024-08-19 20:10","2024-08-20 05:40","09:29",,,,"warm, windy"',
+    ],
+    [
+      'Baby Tracker, month first',
+      'Baby,Time,Duration(minutes),Note',
+      'Ada,"8/19/24, 20:10",570',
+    ],
+    [
+      'Baby Tracker, day first',
+      'Baby,Time,Duration (min),Note',
+      'Ada,19/8/24 8:10\u202Fpm,570,',
+    ],
+    [
+      'Baby Connect',
+      'Date and Time,End Time,Duration (min),Activity,Quantity,Extra data,Text,Notes,Caregiver',
+      '8/19/24 8:10 PM,8/20/24 5:40 AM,569,Sleep,,,,,Sam',
+    ],
+    [
+      'Glow Baby',
+      'Begin time,End time',
+      '08/19/2024 8:10:00 PM,08/20/2024 5:40:00 AM',
+    ],
+    [
+      'Hatch',
+      '"Baby Name","Start Time","End Time","Activity","Amount","Percentile","Duration","Info","Notes",',
+      '"Ada","08/19/2024 20:10 PM","08/20/2024 5:40 AM","Sleep","","","","","",',
+    ],
+    [
+      'Baby Buddy',
+      'id,child_id,child_first_name,child_last_name,start,end,nap,notes,tags',
+      '7,2,Ada,Lane,2024-08-19 20:10:00,2024-08-20 05:40:00,0,"a ""good"" night",',
+    ],
+    [
+      'Plees Tracker',
+      'sid,start,stop,rating,comment',
+      '9,1724098200000,1724132400000,3,',
+    ],
+    [
+      'Snoo',
+      'start_time,end_time,duration,asleep,soothing',
+      '2024-08-19T20:10:00,2024-08-20T05:40:00,34200,34000,200',
+    ],
+    [
+      'Nara Baby',
+      'Type,Profile Name,Start Date/time,Start Date/time (Epoch),[Pump] Duration (Seconds),[Sleep] Duration (Seconds)',
+      'Sleep,Ada,2024-08-19 13:10:00,1724098200000,,34200',
+    ],
+    [
+      'Fitbit',
+      'Start Time,End Time,Minutes Asleep,Minutes Awake',
+      '"2024-08-19 8:10PM","2024-08-20 5:40AM","540","30"',
+    ],
+    [
+      'Apple Health',
+      'type,startDate,endDate,value',
+      'HKCategoryTypeIdentifierSleepAnalysis,2024-08-19 22:10:00 +0200,2024-08-20 07:40:00 +0200,HKCategoryValueSleepAnalysisAsleepCore',
+    ],
+    [
+      'a date column for both times',
+      'Date,Fell asleep,Woke up',
+      '2024-08-19,8:10 PM,5:40 AM',
+    ],
+    [
+      'a date column for each time',
+      'Start Date,Start Time,End Date,End Time',
+      '19/08/2024,20:10,20/08/2024,05:40',
+    ],
+    [
+      'a UTC offset column',
+      'Start,End,UTC offset',
+      '2024-08-19 22:10,2024-08-20 07:40,+02:00',
+    ],
+    ['German column names', 'Datum;Beginn;Ende', '19.08.2024;20:10;05:40'],
+  ])('reads %s', async (_, header, row) => {
+    expect(await importLines([header, row])).toEqual(ONLY_NIGHT);
+  });
+
+  it('reads a header that repeats above every row', async () => {
+    const result = await importLines([
+      'Id,Tz,From,To,Hours,Event,Event',
+      '"1","Etc/UTC","19. 08. 2024 20:10","20. 08. 2024 5:40","9.500","DEEP_START","DEEP_END"',
+      'Id,Tz,From,To,Hours,Event,Event',
+      '"2","Etc/UTC","20. 08. 2024 9:00","20. 08. 2024 10:00","1.000"',
+    ]);
+
+    expect(result).toMatchObject({
+      intervals: [NIGHT, {startAt: '2024-08-20T09:00:00.000Z'}],
+      skippedRows: [],
+    });
+  });
+});
+
+describe('activities', () => {
+  it.each(['Sleep', 'NAP', 'Night', 'Night sleep', 'long_sleep', 'Nap 2'])(
+    'imports the activity %s',
+    async activity => {
+      expect(
+        await importLines(['Type,Start,End', `${activity},${NIGHT_ROW}`]),
+      ).toEqual(ONLY_NIGHT);
+    },
+  );
+
+  it.each([
+    'Feed',
+    'Nappy',
+    'Night waking',
+    'Bedtime routine',
+    'Failed nap',
+    'Weight',
+  ])('ignores the activity %s', async activity => {
+    expect(
+      await importLines(['Type,Start,End', `${activity},${NIGHT_ROW}`]),
+    ).toMatchObject({intervals: [], skippedRows: [], ignoredRowCount: 1});
+  });
+
+  it.each([
+    [
+      'an activity column of an unknown name',
+      [
+        'What,Start,End',
+        'Bottle,2024-08-19 19:00,2024-08-19 19:20',
+        `Sleep,${NIGHT_ROW}`,
+      ],
+    ],
+    [
+      'an awake stage',
+      [
+        'Stage,Start,End',
+        'Awake,2024-08-19 19:00,2024-08-19 19:20',
+        `Deep,${NIGHT_ROW}`,
+      ],
+    ],
+    [
+      'a feeding table above the sleep table',
+      [
+        'Start,End,Amount',
+        '2024-08-19 19:00,2024-08-19 19:20,90',
+        'Start,End',
+        NIGHT_ROW,
+      ],
+    ],
+    [
+      'a titled feeding table with the same header',
+      [
+        'Sleep',
+        'Start,End',
+        NIGHT_ROW,
+        '',
+        'Feeds',
+        'Start,End',
+        '2024-08-19 19:00,2024-08-19 19:20',
+      ],
+    ],
+    [
+      'a table without intervals',
+      [
+        'Time,Duration (min)',
+        '2024-08-19 20:10,570',
+        'Time,Weight',
+        '2024-08-19 19:00,7',
+      ],
+    ],
+  ])(
+    'ignores the row that is not sleep in a file with %s',
+    async (_, lines) => {
+      expect(await importLines(lines)).toEqual({
+        ...ONLY_NIGHT,
+        ignoredRowCount: 1,
+      });
+    },
+  );
+
+  it('reads a titled sleep log that also counts feeds', async () => {
+    expect(
+      await importLines(['Sleep diary', 'Start,End,Feeds', `${NIGHT_ROW},2`]),
+    ).toEqual(ONLY_NIGHT);
+  });
+});

@@ -1,0 +1,94 @@
+import {importLines, importText, NIGHT, NIGHT_ROW} from './importLines';
+
+it.each([
+  ['an empty file', '', {code: 'emptyFile'}],
+  ['white space', '\uFEFF \r\n\r\n', {code: 'emptyFile'}],
+  ['a header alone', 'start,end\n', {code: 'emptyFile'}],
+  ['a picture', '\uFFFDPNG\r\n\u001A\n\0\0\0\rIHDR', {code: 'notText'}],
+  [
+    'a workbook',
+    'PK\u0003\u0004\u0014\0\u0006\0[Content_Types].xml',
+    {code: 'notText'},
+  ],
+  ['invalid UTF-8', '\uFFFD', {code: 'notText'}],
+  ['a file without a header', NIGHT_ROW, {code: 'noStartColumn'}],
+  [
+    'a start column alone',
+    'start;note\n2024-08-19 20:10;',
+    {code: 'noEndColumn'},
+  ],
+  [
+    'two sleeps in a row',
+    `Start,End,Start,End\n${NIGHT_ROW},,`,
+    {code: 'duplicateColumn', columnName: 'Start'},
+  ],
+  [
+    'durations without a unit',
+    'Start,Duration\n2024-08-19 20:10,9',
+    {code: 'unknownDurationUnit', columnName: 'Duration'},
+  ],
+  [
+    'two child names',
+    `baby,start,end\nAda,${NIGHT_ROW}\nBen,${NIGHT_ROW}`,
+    {code: 'multipleChildren', childNames: ['Ada', 'Ben']},
+  ],
+  [
+    'two child identifiers',
+    `child_id,start,end\n1,${NIGHT_ROW}\n2,${NIGHT_ROW}`,
+    {code: 'multipleChildren', childNames: ['1', '2']},
+  ],
+  [
+    'feeding columns',
+    'Time,Start Side,Total Duration (min)\n2024-08-19 20:10,Left,15',
+    {code: 'notSleepLog', heading: 'Start Side'},
+  ],
+  [
+    'a feeding title',
+    `Nursing log\nstart,end\n${NIGHT_ROW}`,
+    {code: 'notSleepLog', heading: 'Nursing log'},
+  ],
+  [
+    'both date orders',
+    'start,minutes\n19/8/24 9:00,30\n8/20/24 9:00,30',
+    {
+      code: 'mixedDateOrder',
+      dayFirstDate: '19/8/24',
+      monthFirstDate: '8/20/24',
+    },
+  ],
+  [
+    'a quote that hides later rows',
+    `start,end,note\n${NIGHT_ROW},"oops\n${NIGHT_ROW},`,
+    {code: 'unclosedQuote', lineNumber: 2},
+  ],
+])('refuses %s', async (_, csvText, error) => {
+  expect(await importText(csvText)).toEqual({status: 'error', error});
+});
+
+it.each([
+  ['another spelling of the name', `ZOE\u0308,${NIGHT_ROW}`],
+  ['a total row', 'Total,,'],
+])('does not count %s as a second child', async (_, row) => {
+  expect(
+    await importLines(['baby,start,end', `Zoë,${NIGHT_ROW}`, row]),
+  ).toMatchObject({intervals: [NIGHT]});
+});
+
+it('refuses more than 20 MB', async () => {
+  expect(await importText('x'.repeat(20_000_001))).toEqual({
+    status: 'error',
+    error: {code: 'fileTooLarge'},
+  });
+});
+
+it('refuses 100,001 rows', async () => {
+  expect(
+    await importText(`type,start,end\n${'Feed,1,2\n'.repeat(100_001)}`),
+  ).toEqual({status: 'error', error: {code: 'tooManyRows'}});
+});
+
+it('accepts 100,000 rows, not counting the title, the header or empty rows', async () => {
+  expect(
+    await importText(`Log\ntype,start,end\n\n${'Feed,1,2\n'.repeat(100_000)}`),
+  ).toMatchObject({ignoredRowCount: 100_000});
+});
