@@ -37,6 +37,7 @@
             android:name=".MainActivity"
             android:exported="true"
             android:launchMode="singleTop"
+            android:taskAffinity=""
             android:theme="@style/LullbeatSplashTheme">
             <intent-filter>
                 <action android:name="android.intent.action.MAIN" />
