@@ -19,6 +19,7 @@ export function encodeWav(pcm: Int16Array): Uint8Array {
 }
 
 export function readWav(path: string): Signal {
-  const samples = new WaveFile(readFileSync(path)).getSamples();
-  return applyGain(samples, 1 / PCM_FULL_SCALE);
+  const data = new WaveFile(readFileSync(path)).data as {samples: Uint8Array};
+  const pcm = new Int16Array(new Uint8Array(data.samples).buffer);
+  return applyGain(new Float64Array(pcm), 1 / PCM_FULL_SCALE);
 }

@@ -73,3 +73,8 @@ function applyBiquad(loop: Signal, biquad: Biquad): Signal {
 export function applyFilters(loop: Signal, filters: Biquad[]): Signal {
   return filters.reduce(applyBiquad, loop);
 }
+
+/** Applies `filters` forwards and then backwards, which doubles their slope and delays nothing. */
+export function applyZeroPhaseFilters(loop: Signal, filters: Biquad[]): Signal {
+  return applyFilters(applyFilters(loop, filters).reverse(), filters).reverse();
+}

@@ -3,7 +3,7 @@ import {applyFilters, createHighPass, createHighShelf} from './filters';
 import {applyGain, getRms, toDecibels, toGain, type Signal} from './signal';
 
 /** Limited by the heartbeats, whose peaks must stay below -1 dBTP. */
-const TARGET_LUFS = -28;
+const TARGET_LUFS = -25;
 /**
  * A deep sound loses more on a phone speaker than a bright one, so no gain matches them on
  * both a phone and a full-range speaker. This is the phone's weight in the compromise.

@@ -22,7 +22,9 @@ export function getRms(signal: Signal): number {
 }
 
 export function getPeak(signal: Signal): number {
-  return signal.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+  // A global lookup per sample is slow in Jest's sandbox.
+  const {abs, max} = Math;
+  return signal.reduce((peak, sample) => max(peak, abs(sample)), 0);
 }
 
 export function createSignal(

@@ -66,7 +66,7 @@ export function synthesizeFan(random: Random): Signal {
       fundamentalHz: bladePassHz,
       driftHz: 0.15,
       driftRateHz: 3 / NOISE_LOOP_SECONDS,
-      harmonicLevelsDb: {1: -6, 2: -8, 3: -13, 4: -13, 5: -17, 6: -20},
+      harmonicLevelsDb: {1: -6, 2: -8, 3: -11, 4: -11, 5: -15, 6: -17},
     }),
   ]);
 }
@@ -85,7 +85,7 @@ export function synthesizeHairDryer(random: Random): Signal {
       fundamentalHz: 205,
       driftHz: 0.4,
       driftRateHz: 5 / NOISE_LOOP_SECONDS,
-      harmonicLevelsDb: {1: -11, 2: -16, 3: -20, 5: -25, 7: -19, 14: -30},
+      harmonicLevelsDb: {1: -11, 2: -13, 3: -16, 5: -22, 7: -17, 14: -27},
     }),
   ]);
 }
@@ -105,7 +105,7 @@ export function synthesizeVacuum(random: Random): Signal {
     fundamentalHz: 160,
     driftHz: 2,
     driftRateHz: strokeRateHz,
-    harmonicLevelsDb: {1: -9, 2: -8, 3: -14, 4: -11, 6: -19, 8: -17, 12: -29},
+    harmonicLevelsDb: {1: -9, 2: -8, 3: -14, 4: -11, 6: -15, 8: -14, 12: -25},
   });
   const mix = mixSignals([
     applyEnvelope(air, createTremolo(strokeRateHz, -0.16)),

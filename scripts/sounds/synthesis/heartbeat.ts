@@ -4,6 +4,7 @@ import {findPeakSeconds} from '../dsp/analysis';
 import {createDecayEnvelope, createSustainEnvelope} from '../dsp/envelopes';
 import {
   applyFilters,
+  applyZeroPhaseFilters,
   createBandPass,
   createHighPass,
   createLowPass,
@@ -29,7 +30,7 @@ const BEATS_PER_BREATH = 4;
 const HEART_SOUND_SECONDS = 0.5;
 const FLOW_SECONDS = BEAT_SECONDS * (1 - RISE_RATIO);
 const SECOND_DURATION_RATIO = 0.7;
-const SATURATION_LEVEL = 2.2;
+const SATURATION_LEVEL = 1.3;
 
 type HeartSound = {
   /** Equal on every beat, so that the beats sound like one heart. */
@@ -44,7 +45,7 @@ type HeartSound = {
 function createBody(frequencyHz: number): Signal {
   const glideSeconds = 0.04;
   return createSignal(HEART_SOUND_SECONDS, time => {
-    const glide = glideSeconds * (1 - Math.exp(-time / glideSeconds));
+    const glide = 0.6 * glideSeconds * (1 - Math.exp(-time / glideSeconds));
     return Math.SQRT2 * Math.sin(2 * Math.PI * frequencyHz * (time + glide));
   });
 }
@@ -82,7 +83,7 @@ function synthesizeHeartSound(
     ),
     createLayer(
       preset.thud,
-      createDecayEnvelope(attackSeconds, 0.7 * decaySeconds),
+      createDecayEnvelope(attackSeconds, 0.8 * decaySeconds),
     ),
     createLayer(
       preset.valve,
@@ -100,7 +101,7 @@ function synthesizeFlow(random: Random, band: NoiseBand): Signal {
   const filters = createBandPass(band.lowHz, band.highHz);
   return applyEnvelope(
     createNoise(random, band.levelDb, filters, FLOW_SECONDS),
-    createSustainEnvelope(0.13, 0.4, FLOW_SECONDS),
+    createSustainEnvelope(0.1, 0.45, FLOW_SECONDS),
   );
 }
 
@@ -146,6 +147,8 @@ export function synthesizeHeartbeat(
       addToLoop(loop, synthesizeFlow(random, preset.flow), peakSeconds);
     }
   }
-  const lowPass = createLowPass(preset.cutoffHz);
-  return applyFilters(loop, [createHighPass(25), lowPass, lowPass]);
+  return applyZeroPhaseFilters(loop, [
+    createHighPass(30),
+    createLowPass(preset.cutoffHz),
+  ]);
 }

@@ -48,7 +48,6 @@ function scatterDrops(
 ): Signal {
   const loop = createSignal(NOISE_LOOP_SECONDS);
   for (let index = 0; index < dropsPerSecond * NOISE_LOOP_SECONDS; index++) {
-    // Bounded levels and a jittered grid leave no single drop or cluster that could startle.
     const drop = applyGain(synthesizeDrop(), toGain(random(-14, 0)));
     addToLoop(loop, drop, (index + random(0, 3)) / dropsPerSecond);
   }
@@ -65,10 +64,12 @@ export function synthesizeRain(random: Random): Signal {
     scatterDrops(random, -3, 220, () =>
       synthesizeImpact(random, random(2000, 6000)),
     ),
-    scatterDrops(random, -4, 26, () =>
+    scatterDrops(random, -3, 20, () =>
       synthesizeImpact(random, random(600, 2200)),
     ),
     scatterDrops(random, -14, 3, () => synthesizeBubble(random(900, 2200))),
   ]);
-  return applyFilters(mix, [createLowPass(7500)]);
+  // Coinciding drops would make one loud click that gives the loop away.
+  const limitedMix = normalizeRms(mix, -16).map(Math.tanh);
+  return applyFilters(limitedMix, [createLowPass(7500)]);
 }

@@ -15,16 +15,16 @@ const BREATH_COUNT = 10;
 const BREATH_SECONDS = NOISE_LOOP_SECONDS / BREATH_COUNT;
 const INHALATION_SECONDS = 0.75;
 /** The loop starts this far into a breath, so that playback is audible at once. */
-const START_OFFSET_SECONDS = 0.25;
+const START_OFFSET_SECONDS = 0.35;
 
 /** Returns the spectrum of "sh". Rounded lips lower `formantRatio`. */
 function createFormants(formantRatio: number): Biquad[] {
   return [
     createHighPass(900),
-    createResonance(1800 * formantRatio, 3, 7),
-    createResonance(2600 * formantRatio, 2.5, 10),
-    createResonance(4000 * formantRatio, 3, 5),
-    createLowPass(4200),
+    createResonance(1900 * formantRatio, 3, 7),
+    createResonance(2800 * formantRatio, 2.5, 10),
+    createResonance(4400 * formantRatio, 2.5, 6),
+    createLowPass(5800),
     createFirstOrderLowPass(3500),
   ];
 }
@@ -36,7 +36,7 @@ function synthesizeExhalation(random: Random, seconds: number): Signal {
   return mixSignals([
     applyEnvelope(
       createNoise(random, levelDb, createFormants(formantRatio), seconds),
-      createSustainEnvelope(0.45, seconds - 0.45, seconds),
+      createSustainEnvelope(0.6, seconds - 0.6, seconds),
     ),
     applyEnvelope(
       createNoise(
@@ -53,14 +53,14 @@ function synthesizeExhalation(random: Random, seconds: number): Signal {
 function synthesizeInhalation(random: Random): Signal {
   const filters = [...createBandPass(450, 2200), createResonance(1200, 3, 6)];
   return applyEnvelope(
-    createNoise(random, -17, filters, INHALATION_SECONDS),
+    createNoise(random, -16, filters, INHALATION_SECONDS),
     createSustainEnvelope(0.35, 0.3, INHALATION_SECONDS),
   );
 }
 
 export function synthesizeShush(random: Random): Signal {
   // Room tone keeps the pause between breaths from sounding like a dropout.
-  const loop = createNoise(random, -19, [
+  const loop = createNoise(random, -17, [
     createHighPass(100),
     createFirstOrderLowPass(450),
   ]);

@@ -26,14 +26,14 @@ const LAYERS = [
   {
     lowHz: 800,
     highHz: 2800,
-    levelDb: -5,
+    levelDb: -4,
     delaySeconds: 2.1,
     attackSeconds: 1.8,
   },
   {
     lowHz: 2200,
     highHz: 5500,
-    levelDb: -12,
+    levelDb: -10,
     delaySeconds: 2.4,
     attackSeconds: 3,
   },
