@@ -1,0 +1,1 @@
+export {ColorSwatches} from './ColorSwatches';

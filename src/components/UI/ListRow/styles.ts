@@ -1,0 +1,16 @@
+import {StyleSheet} from 'react-native';
+import {colors, sizes, spacing} from '../../../theme';
+
+export const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    borderBottomColor: colors.divider,
+    borderBottomWidth: 1,
+    flexDirection: 'row',
+    gap: spacing.m,
+    minHeight: sizes.pillHeight,
+    paddingVertical: spacing.s,
+  },
+  text: {flex: 1, gap: 1},
+  value: {maxWidth: '60%', textAlign: 'right'},
+});

@@ -1,0 +1,1 @@
+export {PillButton} from './PillButton';

@@ -1,0 +1,1 @@
+export {RadialFill} from './RadialFill';

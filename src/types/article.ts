@@ -1,0 +1,1 @@
+export type ArticleSection = {heading: string; paragraphs: string[]};

@@ -1,0 +1,53 @@
+import {
+  MAX_IMPORT_BYTE_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  type ImportError,
+  type SkipReason,
+} from '../domain/sleep/importSleepCsv';
+import {formatCount} from './formatCount';
+import {formatEntryError} from './formatEntryError';
+
+export function formatImportError(error: ImportError): string {
+  switch (error.code) {
+    case 'emptyFile':
+      return 'This file is empty.';
+    case 'notText':
+      return 'This isn’t a CSV text file. If it’s a spreadsheet, save it as CSV UTF-8 first.';
+    case 'fileTooLarge':
+      return `This file is larger than ${MAX_IMPORT_BYTE_COUNT / 1e6} MB. Split it into smaller files.`;
+    case 'tooManyRows':
+      return `This file has more than ${formatCount(MAX_IMPORT_ROW_COUNT, 'row', 'rows')}. Split it into smaller files.`;
+    case 'noStartColumn':
+      return 'This file has no start column. Name the column “Start”.';
+    case 'noEndColumn':
+      return 'This file has no end or duration column. Name the column “End” or “Duration (min)”.';
+    case 'duplicateColumn':
+      return `This file has more than one column like “${error.columnName}”. Remove the extra one.`;
+    case 'unknownDurationUnit':
+      return `The column “${error.columnName}” doesn’t give its unit. Add it to the name, as in “Duration (min)”.`;
+    case 'multipleChildren':
+      return `This file has more than one child (${error.childNames.join(', ')}). Export one child at a time.`;
+    case 'notSleepLog':
+      return `This doesn’t look like a sleep log, because it has “${error.heading}” in its headings.`;
+    case 'mixedDateOrder':
+      return `This file mixes day-first dates (${error.dayFirstDate}) with month-first dates (${error.monthFirstDate}).`;
+    case 'unclosedQuote':
+      return `Line ${error.lineNumber} opens a quotation mark and never closes it.`;
+  }
+}
+
+export function formatSkipReason(
+  reason: SkipReason,
+  formatTime: (instant: string) => string,
+): string {
+  switch (reason.code) {
+    case 'duplicate':
+      return 'This sleep is already in your log.';
+    case 'missingValue':
+      return `The ${reason.field} is missing.`;
+    case 'unreadableValue':
+      return `The ${reason.field} “${reason.value}” can’t be read.`;
+    default:
+      return formatEntryError(reason, formatTime);
+  }
+}

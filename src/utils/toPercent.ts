@@ -1,0 +1,3 @@
+export function toPercent(ratio: number): number {
+  return Math.round(ratio * 100);
+}
