@@ -1,9 +1,8 @@
-/**
- * @format
- */
+import {registerApp} from './registerApp';
+import {PhoneDateTimePicker} from './src/components/Modals/PhoneDateTimePicker';
+import {createPhoneServices} from './src/services/createPhoneServices';
 
-import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp({
+  services: createPhoneServices(),
+  DateTimePicker: PhoneDateTimePicker,
+});

@@ -9,8 +9,6 @@ const LATE_REPORT_MS = 140;
 const CORRECTION_TIME_CONSTANT_MS = 250;
 /** The light runs between half and one and a half times the tempo while it catches up. */
 const MAX_CORRECTION_RATIO = 0.5;
-/** A longer frame, as after a return from the background, would show as a jump. */
-const MAX_FRAME_MS = 100;
 
 export type BeatClock = {
   /** The light's position in the beat, in [0, 1). */
@@ -38,11 +36,10 @@ export function advanceBeatClock(
   bpm: number,
 ): BeatClock {
   'worklet';
-  const frameMs = Math.min(elapsedMs, MAX_FRAME_MS);
-  const advance = frameMs / getBeatPeriodMs(bpm);
+  const advance = elapsedMs / getBeatPeriodMs(bpm);
   const maxCorrection = advance * MAX_CORRECTION_RATIO;
   const correction = clamp(
-    (clock.phaseError * frameMs) / CORRECTION_TIME_CONSTANT_MS,
+    (clock.phaseError * elapsedMs) / CORRECTION_TIME_CONSTANT_MS,
     -maxCorrection,
     maxCorrection,
   );

@@ -1,5 +1,8 @@
 import {addDays} from 'date-fns/addDays';
-import {MINUTE_MS} from '../../constants/time';
+import {max} from 'date-fns/max';
+import {startOfDay} from 'date-fns/startOfDay';
+import {startOfMinute} from 'date-fns/startOfMinute';
+import {HOUR_MS, MINUTE_MS} from '../../constants/time';
 
 export type TimePart = 'date' | 'time';
 
@@ -43,4 +46,10 @@ export function getFirstTimeAfter(startAt: string, pickedDate: Date): string {
   return Date.parse(sameDayAt) > Date.parse(startAt)
     ? sameDayAt
     : addDays(sameDayAt, 1).toISOString();
+}
+
+/** Returns the start that the editor proposes for a new entry: an hour before now, moved to the day of `dayStartMs`. */
+export function getProposedStart(dayStartMs: number, nowMs: number): string {
+  const hourAgo = startOfMinute(max([nowMs - HOUR_MS, startOfDay(nowMs)]));
+  return replaceTimePart(hourAgo.toISOString(), 'date', new Date(dayStartMs));
 }

@@ -3,11 +3,7 @@ import {startOfDay} from 'date-fns/startOfDay';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 import {clamp} from '../../utils/clamp';
 import {sumValues} from '../../utils/sumValues';
-import {
-  findEntriesInRange,
-  findLatestEntry,
-  type Partition,
-} from './partitions';
+import {findEntriesInRange, type Partition} from './partitions';
 import {
   areRangesOverlapping,
   getTimeRange,
@@ -98,10 +94,9 @@ export function getSleepWeek(
 
 /** Returns the start of the most recent day that has entries, or of today when there is none before it. */
 export function getOpeningDayMs(
-  partitions: Partition[],
+  latestEntry: SleepEntry | undefined,
   nowMs: number,
 ): number {
-  const latestEntry = findLatestEntry(partitions);
   const lastSleepMs = latestEntry
     ? getCountedRange(latestEntry, nowMs).endMs - 1
     : nowMs;

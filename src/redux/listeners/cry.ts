@@ -1,22 +1,24 @@
 import {selectIsForeground} from '../selectors/app';
 import {selectShouldAnalyze, selectShouldCapture} from '../selectors/cry';
+import {selectIsRunning} from '../selectors/playback';
 import {setCapturing} from '../slices/crySlice';
 import {applyMicrophonePermission} from '../thunks/cry';
 import type {RootState, StartListening} from '../types';
 import {matchChange} from './predicates';
 
-/** Capture that the system refused or interrupted is retried on a return to the foreground. */
+/** Capture that the system refused or interrupted is retried on a resume and on a return to the foreground. */
 function shouldUpdateCapture(
   _action: unknown,
   state: RootState,
   previousState: RootState,
 ) {
   const shouldCapture = selectShouldCapture(state);
-  const hasEnteredForeground =
-    selectIsForeground(state) && !selectIsForeground(previousState);
+  const shouldRetry = [selectIsRunning, selectIsForeground].some(
+    select => select(state) && !select(previousState),
+  );
   return (
     shouldCapture !== selectShouldCapture(previousState) ||
-    (shouldCapture && hasEnteredForeground)
+    (shouldCapture && shouldRetry)
   );
 }
 

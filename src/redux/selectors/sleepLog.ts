@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {findLatestEntry} from '../../domain/sleep/partitions';
+import {findCurrentEntry, findLatestEntry} from '../../domain/sleep/partitions';
 import type {RootState} from '../types';
 
 export const selectPartitions = (state: RootState) => state.sleepLog.partitions;
@@ -19,3 +19,11 @@ export function selectOpenEntry(state: RootState) {
 
 export const selectIsAsleep = (state: RootState) =>
   selectOpenEntry(state) !== undefined;
+
+/** The current version of the entry that made a tap fail. */
+export const selectRejectedTapEntry = createSelector(
+  selectPartitions,
+  (state: RootState) => state.sleepLog.rejectedTap,
+  (partitions, rejectedTap) =>
+    rejectedTap ? findCurrentEntry(partitions, rejectedTap.entry) : undefined,
+);

@@ -1,6 +1,7 @@
 import type {AudioEvent} from '../../services/audio/AudioPlayer';
 import {selectIsAsleep} from '../selectors/sleepLog';
 import {recordPlayerError, stopPlayback} from '../slices/playbackSlice';
+import {setRejectedTap} from '../slices/sleepLogSlice';
 import type {AppThunk} from '../types';
 import {checkDeadlines} from './deadlines';
 import {pausePlayback, startPlayback, stepSound} from './playback';
@@ -10,6 +11,20 @@ export function handlePlayerError(): AppThunk {
   return dispatch => {
     const nowMs = dispatch(checkDeadlines());
     dispatch(recordPlayerError({nowMs}));
+  };
+}
+
+function toggleSleepFromCard(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const result = await dispatch(
+      logSleepTap(
+        selectIsAsleep(getState()) ? 'logAwake' : 'logAsleep',
+        'live',
+      ),
+    );
+    if (result.status === 'rejected') {
+      dispatch(setRejectedTap(result.rejectedTap));
+    }
   };
 }
 
@@ -30,12 +45,7 @@ export function handleAudioEvent(event: AudioEvent): AppThunk {
         dispatch(stepSound(1));
         break;
       case 'remoteSleepToggle':
-        void dispatch(
-          logSleepTap(
-            selectIsAsleep(getState()) ? 'logAwake' : 'logAsleep',
-            'live',
-          ),
-        );
+        void dispatch(toggleSleepFromCard());
         break;
       case 'interruptionStart':
         dispatch(pausePlayback('interruption'));

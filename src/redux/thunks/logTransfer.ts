@@ -29,22 +29,22 @@ export type ImportPreview = ImportSuccess & {checkedPartitions: Partition[]};
 export type PreviewResult =
   ImportPreview | Exclude<ImportResult, ImportSuccess> | LogUnreadable;
 
-/** Rejects when the system's share dialog fails. */
-export function exportLog(): AppThunk<
-  Promise<{status: 'shared'} | LogUnreadable>
-> {
+type ExportOutcome = 'shared' | 'empty' | 'logUnreadable' | 'shareFailed';
+
+export function exportLog(): AppThunk<Promise<ExportOutcome>> {
   return async (dispatch, getState, {fileTransfer}) => {
     if (!(await dispatch(synchronizeLog()))) {
-      return {status: 'logUnreadable'};
+      return 'logUnreadable';
     }
-    const csvText = await exportSleepCsv(
-      listEntries(selectPartitions(getState())),
+    const entries = listEntries(selectPartitions(getState()));
+    if (entries.length === 0) {
+      return 'empty';
+    }
+    const fileName = `lullbeat-sleep-${format(Date.now(), 'yyyy-MM-dd')}.csv`;
+    return fileTransfer.shareCsv(fileName, await exportSleepCsv(entries)).then(
+      () => 'shared',
+      () => 'shareFailed',
     );
-    await fileTransfer.shareCsv(
-      `lullbeat-sleep-${format(Date.now(), 'yyyy-MM-dd')}.csv`,
-      csvText,
-    );
-    return {status: 'shared'};
   };
 }
 

@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme';
+
+export const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.m},
+  button: {flexGrow: 1, minWidth: '46%', paddingHorizontal: spacing.m},
+});

@@ -1,0 +1,1 @@
+export {FullScreenLight} from './FullScreenLight';

@@ -1,0 +1,1 @@
+export {GestureFeedback, type FeedbackKind} from './GestureFeedback';

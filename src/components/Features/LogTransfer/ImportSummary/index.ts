@@ -1,0 +1,1 @@
+export {ImportSummary} from './ImportSummary';

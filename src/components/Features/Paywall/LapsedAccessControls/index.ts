@@ -1,0 +1,1 @@
+export {LapsedAccessControls} from './LapsedAccessControls';

@@ -1,0 +1,1 @@
+export {PaywallIntro} from './PaywallIntro';

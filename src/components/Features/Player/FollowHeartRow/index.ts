@@ -1,0 +1,1 @@
+export {FollowHeartRow} from './FollowHeartRow';

@@ -1,0 +1,1 @@
+export {FullScreenButton} from './FullScreenButton';

@@ -1,0 +1,1 @@
+export {Light} from './Light';

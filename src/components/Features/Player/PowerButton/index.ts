@@ -1,0 +1,1 @@
+export {PowerButton} from './PowerButton';

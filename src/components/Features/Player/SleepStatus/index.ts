@@ -1,0 +1,1 @@
+export {SleepStatus} from './SleepStatus';

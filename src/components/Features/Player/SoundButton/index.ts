@@ -1,0 +1,1 @@
+export {SoundButton} from './SoundButton';

@@ -1,0 +1,1 @@
+export {TimerButton} from './TimerButton';

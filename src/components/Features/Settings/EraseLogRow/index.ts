@@ -1,0 +1,1 @@
+export {EraseLogRow} from './EraseLogRow';

@@ -1,0 +1,1 @@
+export {SoothingSection} from './SoothingSection';

@@ -1,0 +1,1 @@
+export {DailyTotalsChart} from './DailyTotalsChart';

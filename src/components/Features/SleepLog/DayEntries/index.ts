@@ -1,0 +1,1 @@
+export {DayEntries} from './DayEntries';

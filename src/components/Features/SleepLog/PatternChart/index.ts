@@ -1,0 +1,1 @@
+export {PatternChart} from './PatternChart';

@@ -1,0 +1,1 @@
+export {WeekNavigator} from './WeekNavigator';

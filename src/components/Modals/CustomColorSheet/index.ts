@@ -1,0 +1,1 @@
+export {CustomColorSheet} from './CustomColorSheet';

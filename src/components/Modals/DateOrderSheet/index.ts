@@ -1,0 +1,1 @@
+export {DateOrderSheet} from './DateOrderSheet';

@@ -1,0 +1,1 @@
+export {PhoneDateTimePicker} from './PhoneDateTimePicker';

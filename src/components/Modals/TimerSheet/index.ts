@@ -1,0 +1,1 @@
+export {TimerSheet} from './TimerSheet';

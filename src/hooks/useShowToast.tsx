@@ -1,0 +1,31 @@
+import {useToast} from 'react-native-toast-notifications';
+import {Notice} from '../components/UI/Notice';
+import {TextButton} from '../components/UI/TextButton';
+import {SECOND_MS} from '../constants/time';
+
+const TOAST_MS = 6 * SECOND_MS;
+
+export type ToastContent = {
+  message: string;
+  isError?: boolean;
+  action?: {label: string; onPress: () => void};
+};
+
+/** A new toast replaces the visible one. */
+export function useShowToast() {
+  const toast = useToast();
+
+  return ({message, isError, action}: ToastContent) => {
+    function runAction() {
+      toast.hideAll();
+      action?.onPress();
+    }
+    toast.hideAll();
+    toast.show(
+      <Notice message={message} isError={isError}>
+        {action && <TextButton label={action.label} onPress={runAction} />}
+      </Notice>,
+      {duration: TOAST_MS},
+    );
+  };
+}

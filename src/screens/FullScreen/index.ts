@@ -1,0 +1,1 @@
+export {FullScreen} from './FullScreen';

@@ -1,0 +1,1 @@
+export {LogTransfer} from './LogTransfer';

@@ -1,0 +1,1 @@
+export {SleepLog} from './SleepLog';

@@ -1,0 +1,1 @@
+export {SoothePreset} from './SoothePreset';
