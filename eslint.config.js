@@ -31,7 +31,12 @@ module.exports = defineConfig(
     rules: {'no-void': 'off', curly: 'error'},
   },
   {
-    files: ['App.tsx', 'src/**'],
+    // A stand-in implements an asynchronous interface with nothing to await.
+    files: ['dev/**/*.{ts,tsx}', 'test/**/*.{ts,tsx}'],
+    rules: {'@typescript-eslint/require-await': 'off'},
+  },
+  {
+    files: ['*.tsx', 'src/**'],
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', '__DEV__'],
@@ -42,7 +47,7 @@ module.exports = defineConfig(
       ],
     },
   },
-  restrictImports(['index.js', 'App.tsx', 'src/**'], NATIVE),
+  restrictImports(['index.js', '*.tsx', 'src/**'], NATIVE),
   restrictImports(['src/{components,hooks}/**'], [...SCREENS, ...NATIVE]),
   restrictImports(['src/components/UI/**'], [...SCREENS, ...STORE, ...NATIVE]),
   restrictImports(['src/redux/**'], [...VIEWS, ...NATIVE]),

@@ -4,6 +4,8 @@ module.exports = {
   testEnvironment: '<rootDir>/test/support/environment.js',
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   testTimeout: 120_000,
+  testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleOutput.ts'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
