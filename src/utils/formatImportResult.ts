@@ -45,8 +45,13 @@ export function formatSkipReason(
       return 'This sleep is already in your log.';
     case 'missingValue':
       return `The ${reason.field} is missing.`;
-    case 'unreadableValue':
-      return `The ${reason.field} “${reason.value}” can’t be read.`;
+    case 'missingMeridiem':
+      return `The ${reason.field} time needs AM or PM.`;
+    case 'unreadableValue': {
+      const example =
+        reason.field === 'duration' ? '1 h 30 min' : '2025-05-13 19:30';
+      return `The ${reason.field} “${reason.value}” can’t be read. Write it like “${example}”.`;
+    }
     default:
       return formatEntryError(reason, formatTime);
   }

@@ -89,7 +89,7 @@ export async function importSleepCsv(
 
   const read = await readRanges(
     selected.sleepRows,
-    {dateOrder, nowMs},
+    {dateOrder, has24HourClock: selected.has24HourClock, nowMs},
     trackStage(50, 75),
   );
   const existingRanges = await getSortedRanges(

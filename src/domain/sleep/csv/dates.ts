@@ -1,3 +1,4 @@
+import {isValid} from 'date-fns/isValid';
 import {parse} from 'date-fns/parse';
 
 import type {DateOrder} from './importResult';
@@ -20,12 +21,17 @@ const DATE_FORMATS: {shape: RegExp; order?: FieldOrder; pattern: string}[] = [
   {shape: /^[a-z]{3,} \d+ \d\d$/, pattern: 'MMMM d yy'},
 ];
 
+/** A date column that was stored as a timestamp. */
+const MIDNIGHT_SUFFIX = /[\st]0?0:00(:00)?$/;
+/** Spreadsheets and databases give a time without a date the year 1899, 1900 or 1970. */
+const MAX_PLACEHOLDER_YEAR = 1970;
 const FILLER_WORDS = /\b((mon|tue|wed|thu|fri|sat|sun)[a-z]*|at|of)\b/g;
 
 /** Reduces a date to its three fields: `Tue, Sept 2nd, 2025` becomes `sep 2 2025`. */
 export function normalizeDate(dateText: string): string {
   return dateText
     .toLowerCase()
+    .replace(MIDNIGHT_SUFFIX, '')
     .replace(FILLER_WORDS, '')
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
     .replace(/\bsept\b/, 'sep')
@@ -47,5 +53,7 @@ export function parseDate(
     return null;
   }
   const date = parse(text, format.pattern, nowMs);
-  return Number.isNaN(date.getTime()) ? null : date;
+  return isValid(date) && date.getFullYear() > MAX_PLACEHOLDER_YEAR
+    ? date
+    : null;
 }

@@ -11,6 +11,8 @@ export type SkipReason =
   /** An existing entry has the same start and end. */
   | {code: 'duplicate'}
   | {code: 'missingValue'; field: 'start' | 'activity'}
+  /** The time has no AM or PM, and the file does not use the 24 h clock. */
+  | {code: 'missingMeridiem'; field: 'start' | 'end'}
   | {
       code: 'unreadableValue';
       field: 'start' | 'end' | 'duration';

@@ -11,7 +11,15 @@ import type {TableRow} from './tables';
 import {memoizeByText} from './text';
 import {getInstantMs, type Timestamp} from './timestamps';
 
+const TIME_FIELDS = ['start', 'end'] as const;
+
 export type RowRange = TimeRange & {lineNumber: number};
+
+type ReadOptions = {
+  dateOrder: FieldOrder;
+  has24HourClock: boolean;
+  nowMs: number;
+};
 
 type GetDate = (dateText: string) => Date | null;
 
@@ -42,6 +50,17 @@ function describeUnreadableTime(
   const indexes = new Set([columns[`${field}Date`], columns[field]]);
   const value = Array.from(indexes, index => getCell(row, index)).join(' ');
   return {code: 'unreadableValue', field, value: value.trim()};
+}
+
+/** A person who types a time into its own cell may omit PM. A full timestamp has the 24 h clock. */
+function findMissingMeridiem(sleepRow: SleepRow): SkipReason | undefined {
+  const field = TIME_FIELDS.find(name => {
+    const time = sleepRow[name];
+    return (
+      time.kind === 'clock' && time.isTimeOnly && time.hourCycle === 'unknown'
+    );
+  });
+  return field && {code: 'missingMeridiem', field};
 }
 
 function readRange(
@@ -81,7 +100,7 @@ function readRange(
 /** Converts each sleep row to instants, or to the reason why it has none. */
 export async function readRanges(
   sleepRows: readonly SleepRow[],
-  {dateOrder, nowMs}: {dateOrder: FieldOrder; nowMs: number},
+  {dateOrder, has24HourClock, nowMs}: ReadOptions,
   onBatchEnd: OnBatchEnd,
 ): Promise<{ranges: RowRange[]; skippedRows: SkippedRow[]}> {
   const getDate = memoizeByText(text => parseDate(text, dateOrder, nowMs));
@@ -90,7 +109,10 @@ export async function readRanges(
   await forEachInBatches(
     sleepRows,
     sleepRow => {
-      const result = readRange(sleepRow, getDate);
+      const ambiguity = has24HourClock
+        ? undefined
+        : findMissingMeridiem(sleepRow);
+      const result = ambiguity ?? readRange(sleepRow, getDate);
       if ('code' in result) {
         skippedRows.push({lineNumber: sleepRow.row.lineNumber, reason: result});
       } else {

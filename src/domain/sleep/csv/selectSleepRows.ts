@@ -9,7 +9,12 @@ import {
 import {getCell} from './rows';
 import type {TableRow} from './tables';
 import {memoizeByText} from './text';
-import {parseOffsetMs, parseTimestamp, type Timestamp} from './timestamps';
+import {
+  is24HourClock,
+  parseOffsetMs,
+  parseTimestamp,
+  type Timestamp,
+} from './timestamps';
 
 export type SleepRow = {row: TableRow; start: Timestamp; end: Timestamp};
 
@@ -19,6 +24,7 @@ type Selection = {
   ignoredRowCount: number;
   /** The distinct dates of all rows. Those of other activities also show the date order. */
   dateTexts: string[];
+  has24HourClock: boolean;
 };
 
 function readTimestamp(
@@ -51,6 +57,7 @@ export async function selectSleepRows(
   const sleepRows: SleepRow[] = [];
   const skippedRows: SkippedRow[] = [];
   const dateTexts = new Set<string>();
+  const cycleCounts = {h12: 0, h24: 0, unknown: 0};
   const childNames = new Set<string>();
   const childIds = new Set<string>();
 
@@ -67,9 +74,10 @@ export async function selectSleepRows(
     );
   }
 
-  function addDate(timestamp: Timestamp) {
+  function recordFormat(timestamp: Timestamp) {
     if (timestamp.kind === 'clock') {
       dateTexts.add(timestamp.dateText);
+      cycleCounts[timestamp.hourCycle] += 1;
     }
   }
 
@@ -79,8 +87,8 @@ export async function selectSleepRows(
       const {columns} = row.table;
       const start = readTimestamp(row, columns.start, columns.startDate);
       const end = readTimestamp(row, columns.end, columns.endDate);
-      addDate(start);
-      addDate(end);
+      recordFormat(start);
+      recordFormat(end);
 
       if (isSleep(row)) {
         sleepRows.push({row, start, end});
@@ -113,5 +121,6 @@ export async function selectSleepRows(
     skippedRows,
     ignoredRowCount: rows.length - sleepRows.length - skippedRows.length,
     dateTexts: [...dateTexts],
+    has24HourClock: is24HourClock(cycleCounts),
   };
 }

@@ -1,26 +1,34 @@
-import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../constants/time';
+import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../constants/time';
 
 /** The leading digits exclude compact dates such as 202505132015. */
 const UNIX_SECONDS = /^([12]\d|[3-9])\d{8}(\.\d+)?$/;
 const UNIX_MILLISECONDS = /^([12]\d|[3-9])\d{11}(\.0+)?$/;
+/** `-300` is excluded, because it can be minutes. */
 const OFFSET =
-  /^\(?(?:z|utc|gmt)?(?:([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)?\)?$/i;
+  /^\(?(?:z|utc|gmt)?(?:([+-])(?!\d{3}\b)(0?\d|1[0-4])(?::?([0-5]\d))?)?\)?$/i;
+const NO_VALUE = /^([-–—]*|n\/?a|null|none)$/i;
 
-const MERIDIEM = String.raw`\s*([ap])\.?\s?m\.?`;
-const ZONE = String.raw`\s*(\(?(?:utc|gmt)?[+-][\d:]+\)?|\(?(?:z|utc|gmt)\)?)`;
+const MERIDIEM = String.raw`(?:\s*([ap])(?:\.?\s?m\.?)?)`;
+const ZONE = String.raw`(?:\s*(\(?(?:utc|gmt)?[+-][\d:]+\)?|\(?(?:z|utc|gmt)\)?))`;
 
-/** Each pattern captures hour, minute, second, fraction, meridiem and zone. */
+/** Each pattern captures the clock reading, the meridiem and the zone. */
 const TIME_PATTERNS = [
-  // 20:15, 8:15:30.250 PM +02:00
-  String.raw`(?:^|,?\s|[,t])(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?(?:${MERIDIEM})?(?:${ZONE})?(?=$|[\s,])`,
-  // 20.15 and 20h15, only after a date, where they cannot be a date or a decimal
-  String.raw`,?\s(\d\d?)[.h](\d\d)(?:\.(\d\d))?()(?:${MERIDIEM})?(?:${ZONE})?$`,
-  // 8 PM
-  String.raw`(?:^|,?\s)(\d\d?)()()()${MERIDIEM}(?:${ZONE})?$`,
+  // 20:15, 20h15, 20:15 Uhr, 8:15:30.250 PM +02:00
+  String.raw`(?:^|,?\s|[,t])(\d\d?[:h]\d\d(?::\d\d(?:[.,]\d+)?)?)(?: uhr)?${MERIDIEM}?${ZONE}?(?=$|[\s,])`,
+  // 20.15, only after a date, where it cannot be a date or a decimal
+  String.raw`,?\s(\d\d?\.\d\d(?:\.\d\d)?)${MERIDIEM}?${ZONE}?$`,
+  // 8 PM, 8.15pm
+  String.raw`(?:^|,?\s)(\d\d?(?:\.\d\d)?)${MERIDIEM}${ZONE}?$`,
 ].map(source => new RegExp(source, 'i'));
 
 /** In `9:15-10:00`, the second time is not a UTC offset. */
-const TIME_RANGE = /^\d\d?:\d\d\s*-/;
+const TIME_RANGE = /^\d\d?[:h.]\d\d[\sapm.]*-|\s\d:\d\d([ap]m)?-/i;
+
+/** In a 24 h log, about half of the hours are 0 or above 12. In a 12 h log, a few typing errors are. */
+const MIN_24_HOUR_RATIO = 0.1;
+
+/** Unknown for an hour from 1 to 12 that has no meridiem. */
+export type HourCycle = 'h12' | 'h24' | 'unknown';
 
 export type ClockTimestamp = {
   kind: 'clock';
@@ -28,6 +36,9 @@ export type ClockTimestamp = {
   dateText: string;
   /** The clock reading, as milliseconds after 00:00. */
   clockMs: number;
+  hourCycle: HourCycle;
+  /** Whether the cell has no date of its own. */
+  isTimeOnly: boolean;
   /** The UTC offset, or null for local time. */
   offsetMs: number | null;
 };
@@ -58,8 +69,49 @@ function getHourOfDay(hour: number, meridiem: string | undefined): number {
     case 'p':
       return hour >= 1 && hour <= 23 ? (hour % 12) + 12 : NaN;
     default:
-      return hour <= 23 ? hour : NaN;
+      return hour;
   }
+}
+
+/** Returns NaN for a reading that no clock shows. `24:00` is the end of the day. */
+function parseClockMs(clockText: string, meridiem: string | undefined): number {
+  const [hour, minute = 0, second = 0, fraction = 0] = clockText.split(/\D/);
+  const clockMs =
+    getHourOfDay(Number(hour), meridiem) * HOUR_MS +
+    Number(minute) * MINUTE_MS +
+    Math.round(Number(`${second}.${fraction}`) * SECOND_MS);
+  return Number(minute) <= 59 && Number(second) <= 59 && clockMs <= DAY_MS
+    ? clockMs
+    : NaN;
+}
+
+function getHourCycle(
+  clockMs: number,
+  meridiem: string | undefined,
+): HourCycle {
+  if (meridiem) {
+    return 'h12';
+  }
+  return clockMs < HOUR_MS || clockMs >= 13 * HOUR_MS ? 'h24' : 'unknown';
+}
+
+/** Decides from the number of times of each cycle in a file. */
+export function is24HourClock({
+  h12,
+  h24,
+  unknown,
+}: Record<HourCycle, number>): boolean {
+  return h12 === 0 && h24 >= (h24 + unknown) * MIN_24_HOUR_RATIO;
+}
+
+function matchTime(text: string): RegExpExecArray | null {
+  for (const pattern of TIME_PATTERNS) {
+    const match = pattern.exec(text);
+    if (match) {
+      return match;
+    }
+  }
+  return null;
 }
 
 /** The defaults come from other columns, and apply where `text` has no date or offset of its own. */
@@ -68,7 +120,7 @@ export function parseTimestamp(
   defaultDateText: string,
   defaultOffsetMs: number | null,
 ): Timestamp {
-  if (text === '') {
+  if (NO_VALUE.test(text)) {
     return {kind: 'empty'};
   }
   if (UNIX_MILLISECONDS.test(text)) {
@@ -82,40 +134,21 @@ export function parseTimestamp(
   if (!match || TIME_RANGE.test(text)) {
     return {kind: 'unreadable'};
   }
-  const [timeText, hour, minute, second = 0, fraction = 0, meridiem, zone] =
-    match;
-  const hourOfDay = getHourOfDay(Number(hour), meridiem);
+  const [timeText, clockText = '', meridiem, zone] = match;
+  const clockMs = parseClockMs(clockText, meridiem);
   const offsetMs = zone ? parseOffsetMs(zone) : defaultOffsetMs;
-  if (
-    Number.isNaN(hourOfDay) ||
-    Number(minute) > 59 ||
-    Number(second) > 59 ||
-    (zone && offsetMs === null)
-  ) {
+  if (Number.isNaN(clockMs) || (zone && offsetMs === null)) {
     return {kind: 'unreadable'};
   }
-  const dateText =
-    text.slice(0, match.index) + text.slice(match.index + timeText.length);
+  const dateText = text.replace(timeText, '').trim();
   return {
     kind: 'clock',
-    dateText: dateText.trim() || defaultDateText,
-    clockMs:
-      hourOfDay * HOUR_MS +
-      Number(minute) * MINUTE_MS +
-      Number(second) * SECOND_MS +
-      Math.round(Number(`0.${fraction}`) * SECOND_MS),
+    dateText: dateText || defaultDateText,
+    clockMs,
+    hourCycle: getHourCycle(clockMs, meridiem),
+    isTimeOnly: dateText === '',
     offsetMs,
   };
-}
-
-function matchTime(text: string): RegExpExecArray | null {
-  for (const pattern of TIME_PATTERNS) {
-    const match = pattern.exec(text);
-    if (match) {
-      return match;
-    }
-  }
-  return null;
 }
 
 /** Returns the instant of a clock reading on the local calendar day of `date`. A repeated local time is its first occurrence. */

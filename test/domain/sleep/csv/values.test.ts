@@ -48,6 +48,9 @@ describe('timestamps', () => {
     '1.7241E+12',
     '202408192010',
     '45523.84',
+    '1899-12-30 20:10:00',
+    '2024-08-19 24:01',
+    '2024-08-19 9:15-10:00',
   ])('skips %s as unreadable', async value => {
     expect(await importLines(['start,minutes', `${value},30`])).toMatchObject({
       skippedRows: [
@@ -88,12 +91,83 @@ describe('timestamps', () => {
     });
   });
 
+  it('does not read an offset of -300 as three hours', async () => {
+    expect(await importLines(['start,end,tz', `${NIGHT_ROW},-300`])).toEqual(
+      ONLY_NIGHT,
+    );
+  });
+
   it('reads columns that are named UTC as UTC', async () => {
     setTimeZone('Europe/Berlin');
 
     expect(await importLines(['Start (UTC),End (UTC)', NIGHT_ROW])).toEqual(
       ONLY_NIGHT,
     );
+  });
+});
+
+describe('times in their own cells', () => {
+  it.each([
+    ['20h10', '5h40'],
+    ['20:10 Uhr', '05:40 Uhr'],
+    ['8.10pm', '5.40am'],
+    ['8:10p', '5:40a'],
+  ])('reads %s to %s', async (start, end) => {
+    expect(
+      await importLines(['date,start,end', `2024-08-19,${start},${end}`]),
+    ).toEqual(ONLY_NIGHT);
+  });
+
+  it('reads 24:00 as the end of the day', async () => {
+    expect(
+      await importLines(['date,start,end', '2024-08-19,20:10,24:00']),
+    ).toMatchObject({intervals: [{endAt: '2024-08-20T00:00:00.000Z'}]});
+  });
+
+  it('reads a date that is written as its midnight', async () => {
+    expect(
+      await importLines(['date,start,end', '2024-08-19 00:00:00,20:10,5:40']),
+    ).toEqual(ONLY_NIGHT);
+  });
+
+  it.each([
+    ['8:10', '5:40', 'start'],
+    ['1:00', '2:30 PM', 'start'],
+    ['1:00 PM', '2:30', 'end'],
+  ])(
+    'skips %s to %s for the missing meridiem of its %s',
+    async (start, end, field) => {
+      expect(
+        await importLines(['date,start,end', `2024-08-19,${start},${end}`]),
+      ).toMatchObject({
+        skippedRows: [{reason: {code: 'missingMeridiem', field}}],
+      });
+    },
+  );
+
+  it('does not take one hour above 12 among many as the 24 h clock', async () => {
+    const result = await importLines([
+      'date,start,end',
+      ...Array<string>(5).fill('2024-08-19,8:10,5:40'),
+      '2024-08-24,18:10,5:40',
+    ]);
+
+    expect(result).toMatchObject({intervals: []});
+  });
+
+  it('needs no meridiem when another row has the 24 h clock', async () => {
+    expect(
+      await importLines([
+        'date,start,end',
+        '2024-08-19,9:00,10:00',
+        '2024-08-19,13:00,14:00',
+      ]),
+    ).toMatchObject({
+      intervals: [
+        {startAt: '2024-08-19T09:00:00.000Z'},
+        {startAt: '2024-08-19T13:00:00.000Z'},
+      ],
+    });
   });
 });
 
@@ -153,6 +227,15 @@ describe('date order', () => {
 });
 
 describe('durations', () => {
+  it.each(['', '-', 'N/A', 'NULL'])(
+    'uses the duration when the end is "%s"',
+    async end => {
+      expect(
+        await importLines(['start,end,minutes', `2024-08-19 20:10,${end},570`]),
+      ).toEqual(ONLY_NIGHT);
+    },
+  );
+
   it.each([
     ['Duration (hours)', '9.5'],
     ['Duration (h)', '9,5'],
