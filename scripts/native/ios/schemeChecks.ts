@@ -7,6 +7,10 @@ import {project} from './project';
 const SCHEME_PATH =
   'ios/Lullbeat.xcodeproj/xcshareddata/xcschemes/Lullbeat.xcscheme';
 const STOREKIT_FILE_NAME = 'Lullbeat.storekit';
+const PRODUCT_ID_PATHS = [
+  'ios/Lullbeat/Billing/StoreClient.swift',
+  'src/services/billing/createStoreBilling.ts',
+];
 
 type StoreKitFile = {
   products: {productID: string}[];
@@ -39,12 +43,14 @@ function findProductProblems(): string[] {
   const subscriptions = subscriptionGroups.flatMap(
     group => group.subscriptions,
   );
-  return compareLists(
-    STOREKIT_FILE_NAME,
-    [...products, ...subscriptions].map(product => product.productID),
-    findMatches(
-      readText('ios/Lullbeat/Billing/StoreClient.swift'),
-      /"(app\.lullbeat\.\w+)"/g,
+  const expectedIds = [...products, ...subscriptions].map(
+    product => product.productID,
+  );
+  return PRODUCT_ID_PATHS.flatMap(path =>
+    compareLists(
+      path,
+      findMatches(readText(path), /["'](app\.lullbeat\.\w+)["']/g),
+      expectedIds,
     ),
   );
 }
