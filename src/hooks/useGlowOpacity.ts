@@ -72,16 +72,14 @@ export function useGlowOpacity() {
   useEffect(() => {
     function applyPosition(positionSeconds: number) {
       'worklet';
-      clock.set(
-        applyAudioPosition(clock.get(), positionSeconds, inputs.get().bpm),
-      );
+      clock.set(applyAudioPosition(clock.get(), positionSeconds));
     }
     return audioPlayer.subscribe(event => {
       if (event.type === 'progress' && isLit && isHeartbeat) {
         scheduleOnUI(applyPosition, event.positionSeconds);
       }
     });
-  }, [audioPlayer, clock, inputs, isHeartbeat, isLit]);
+  }, [audioPlayer, clock, isHeartbeat, isLit]);
 
   return opacity;
 }
