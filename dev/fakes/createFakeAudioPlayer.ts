@@ -6,6 +6,9 @@ import type {
 } from '../../src/services/audio/AudioPlayer';
 import {createEmitter} from '../../src/utils/createEmitter';
 
+/** On a phone, a position is 0 to 30 ms old when its report arrives. */
+const REPORT_AGE_SECONDS = 0.015;
+
 export type FakeAudioPlayer = AudioPlayer & {
   transport: 'playing' | 'paused' | 'stopped';
   soundId: SoundId | null;
@@ -68,7 +71,11 @@ export function createFakeAudioPlayer(): FakeAudioPlayer {
     advancePosition(elapsedMs) {
       if (player.transport === 'playing') {
         player.positionSeconds += (elapsedMs / 1000) * player.rate;
-        emit({type: 'progress', positionSeconds: player.positionSeconds});
+        emit({
+          type: 'progress',
+          positionSeconds:
+            player.positionSeconds - REPORT_AGE_SECONDS * player.rate,
+        });
       }
     },
     emitEvent(type) {
