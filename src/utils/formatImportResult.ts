@@ -11,6 +11,8 @@ export function formatImportError(error: ImportError): string {
   switch (error.code) {
     case 'emptyFile':
       return 'This file is empty.';
+    case 'noRows':
+      return 'This file is empty below its column names.';
     case 'notText':
       return 'This isn’t a CSV text file. If it’s a spreadsheet, save it as CSV UTF-8 first.';
     case 'fileTooLarge':
@@ -21,16 +23,16 @@ export function formatImportError(error: ImportError): string {
       return 'This file has no start column. Name the column “Start”.';
     case 'noEndColumn':
       return 'This file has no end or duration column. Name the column “End” or “Duration (min)”.';
-    case 'duplicateColumn':
-      return `This file has more than one column like “${error.columnName}”. Remove the extra one.`;
+    case 'multipleSleepsPerRow':
+      return `This file has more than one sleep in a row (see “${error.columnName}”). Give each sleep its own row, with “Start” and then “End”.`;
     case 'unknownDurationUnit':
       return `The column “${error.columnName}” doesn’t give its unit. Add it to the name, as in “Duration (min)”.`;
     case 'multipleChildren':
       return `This file has more than one child (${error.childNames.join(', ')}). Export one child at a time.`;
     case 'notSleepLog':
-      return `This doesn’t look like a sleep log, because it has “${error.heading}” in its headings.`;
+      return `This doesn’t look like a sleep log, because it has “${error.heading}” in its headings. If it is one, name its start column “Sleep start”.`;
     case 'mixedDateOrder':
-      return `This file mixes day-first dates (${error.dayFirstDate}) with month-first dates (${error.monthFirstDate}).`;
+      return `This file mixes day-first dates (${error.dayFirstDate}) with month-first dates (${error.monthFirstDate}). Write them all the same way.`;
     case 'unclosedQuote':
       return `Line ${error.lineNumber} opens a quotation mark and never closes it.`;
   }

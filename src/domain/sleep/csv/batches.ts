@@ -1,3 +1,5 @@
+import {splitIntoBatches} from '../../../utils/splitIntoBatches';
+
 const BATCH_SIZE = 500;
 const SORT_BATCH_SIZE = 2500;
 
@@ -10,13 +12,16 @@ export function yieldToEventLoop(): Promise<void> {
 
 export async function forEachInBatches<Item>(
   items: readonly Item[],
-  visitItem: (item: Item) => void,
+  visitItem: (item: Item, index: number) => void,
   onBatchEnd: OnBatchEnd,
 ): Promise<void> {
-  for (let index = 0; index < items.length; index += BATCH_SIZE) {
-    const endIndex = Math.min(index + BATCH_SIZE, items.length);
-    items.slice(index, endIndex).forEach(visitItem);
-    await onBatchEnd(endIndex / items.length);
+  let visitedCount = 0;
+  for (const batch of splitIntoBatches(items, BATCH_SIZE)) {
+    for (const item of batch) {
+      visitItem(item, visitedCount);
+      visitedCount += 1;
+    }
+    await onBatchEnd(visitedCount / items.length);
   }
 }
 

@@ -23,8 +23,9 @@ export type SkipReason =
 export type SkippedRow = {lineNumber: number; reason: SkipReason};
 
 export type ImportError =
-  /** The file has no text, or no row below its header. */
   | {code: 'emptyFile'}
+  /** The file has no row below its header. */
+  | {code: 'noRows'}
   /** A picture, a spreadsheet's own format, or text that is not UTF-8. */
   | {code: 'notText'}
   | {code: 'fileTooLarge'}
@@ -32,7 +33,7 @@ export type ImportError =
   | {code: 'noStartColumn'}
   /** The file has neither an end nor a duration column. */
   | {code: 'noEndColumn'}
-  | {code: 'duplicateColumn'; columnName: string}
+  | {code: 'multipleSleepsPerRow'; columnName: string}
   /** Durations are bare numbers, and `columnName` has no unit. */
   | {code: 'unknownDurationUnit'; columnName: string}
   | {code: 'multipleChildren'; childNames: string[]}

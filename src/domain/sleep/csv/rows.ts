@@ -1,7 +1,12 @@
 import Papa from 'papaparse';
 
 import type {OnBatchEnd} from './batches';
-import {findColumns, hasIntervalColumns, NO_COLUMN} from './columns';
+import {
+  findColumns,
+  findExtraSleepColumn,
+  hasIntervalColumns,
+  NO_COLUMN,
+} from './columns';
 import {
   createFailure,
   MAX_IMPORT_ROW_COUNT,
@@ -10,7 +15,7 @@ import {
 } from './importResult';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const CHUNK_LENGTH = 32_768;
+const CHUNK_LENGTH = 65_536;
 const HEADER_SEARCH_ROW_COUNT = 30;
 /** A NUL, or a file signature: a PDF's, or one that is not valid UTF-8. */
 const BINARY_CONTENT = /\0|^%PDF|^\uFFFD/;
@@ -29,12 +34,26 @@ function hasContent(cells: string[]): boolean {
   return cells.some(cell => cell.trim() !== '');
 }
 
+/** Returns the reason why none of `candidates` is a header. */
+function describeMissingHeader(candidates: string[][]): ImportError {
+  let hasStartColumn = false;
+  for (const cells of candidates) {
+    const columns = findColumns(cells);
+    const columnName = findExtraSleepColumn(cells, columns);
+    if (columnName && columns.start !== NO_COLUMN) {
+      return {code: 'multipleSleepsPerRow', columnName};
+    }
+    hasStartColumn ||= columns.start !== columns.startDate;
+  }
+  return {code: hasStartColumn ? 'noEndColumn' : 'noStartColumn'};
+}
+
 /** Selects the delimiter that yields a header. Papa's own detection fails below a title. */
 function findDialect(csvText: string): Dialect | ImportFailure {
   const sample = csvText.slice(0, CHUNK_LENGTH);
   // LF also splits CRLF and mixed line endings, because cells are trimmed.
   const newline = sample.includes('\n') ? '\n' : '\r';
-  let hasStartColumn = false;
+  const candidates: string[][] = [];
 
   for (const delimiter of DELIMITERS) {
     const rows = Papa.parse<string[]>(sample, {delimiter, newline})
@@ -43,21 +62,20 @@ function findDialect(csvText: string): Dialect | ImportFailure {
     if (rows.length === 0) {
       return createFailure({code: 'emptyFile'});
     }
-    for (const [headerIndex, cells] of rows.entries()) {
-      const columns = findColumns(cells);
-      if (hasIntervalColumns(columns)) {
-        return {delimiter, newline, headerIndex};
-      }
-      hasStartColumn ||= columns.start !== NO_COLUMN;
+    const headerIndex = rows.findIndex(cells =>
+      hasIntervalColumns(findColumns(cells)),
+    );
+    if (headerIndex !== -1) {
+      return {delimiter, newline, headerIndex};
     }
+    candidates.push(...rows);
   }
 
-  if (BINARY_CONTENT.test(sample)) {
-    return createFailure({code: 'notText'});
-  }
-  return createFailure({
-    code: hasStartColumn ? 'noEndColumn' : 'noStartColumn',
-  });
+  return createFailure(
+    BINARY_CONTENT.test(sample)
+      ? {code: 'notText'}
+      : describeMissingHeader(candidates),
+  );
 }
 
 /** Returns the non-empty rows of the file, and the index of the first header among them. */

@@ -1,4 +1,4 @@
-import {getActivityKind} from './activities';
+import {getActivityKind, isAwakeStage} from './activities';
 import {forEachInBatches, type OnBatchEnd} from './batches';
 import {hasIntervalColumns, NO_COLUMN} from './columns';
 import {
@@ -10,6 +10,7 @@ import {getCell} from './rows';
 import type {TableRow} from './tables';
 import {memoizeByText} from './text';
 import {
+  hasTime,
   is24HourClock,
   parseOffsetMs,
   parseTimestamp,
@@ -54,6 +55,7 @@ export async function selectSleepRows(
   onBatchEnd: OnBatchEnd,
 ): Promise<Selection | ImportFailure> {
   const getKind = memoizeByText(getActivityKind);
+  const isAwake = memoizeByText(isAwakeStage);
   const sleepRows: SleepRow[] = [];
   const skippedRows: SkippedRow[] = [];
   const dateTexts = new Set<string>();
@@ -62,16 +64,15 @@ export async function selectSleepRows(
   const childIds = new Set<string>();
 
   function isSleep(row: TableRow): boolean {
-    const {columns, otherActivityHeading} = row.table;
-    const isSleepActivity =
-      columns.activity === NO_COLUMN
-        ? otherActivityHeading === undefined
-        : getKind(getCell(row, columns.activity)) === 'sleep';
-    return (
-      isSleepActivity &&
-      hasIntervalColumns(columns) &&
-      getKind(getCell(row, columns.stage)) !== 'awake'
-    );
+    const {columns, hasSleepStart, otherActivityHeading} = row.table;
+    if (!hasIntervalColumns(columns) || isAwake(getCell(row, columns.stage))) {
+      return false;
+    }
+    if (columns.activity === NO_COLUMN) {
+      return otherActivityHeading === undefined;
+    }
+    const kind = getKind(getCell(row, columns.activity));
+    return kind === 'sleep' || (kind === 'unknown' && hasSleepStart);
   }
 
   function recordFormat(timestamp: Timestamp) {
@@ -93,7 +94,7 @@ export async function selectSleepRows(
       if (isSleep(row)) {
         sleepRows.push({row, start, end});
         // A row without a start, such as a total, names no child.
-        if (start.kind === 'clock' || start.kind === 'unix') {
+        if (hasTime(start)) {
           childNames.add(getCell(row, columns.child));
           childIds.add(getCell(row, columns.childId));
         }

@@ -1,11 +1,13 @@
 import {
-  findOtherActivityHeading,
   getActivityKind,
-  hasSleepHeading,
+  hasSleepWord,
+  isOtherActivityColumn,
+  isOtherActivityTitle,
 } from './activities';
 import {forEachInBatches, type OnBatchEnd} from './batches';
 import {
   findColumns,
+  findExtraSleepColumn,
   hasIntervalColumns,
   isRepeatedColumn,
   NO_COLUMN,
@@ -15,9 +17,10 @@ import {findDurationUnit, type DurationUnit} from './durations';
 import {getCell, type CsvRow} from './rows';
 import {normalizeName} from './text';
 
-const ACTIVITY_SAMPLE_PAIR_COUNT = 25;
+const SAMPLE_ROW_COUNT = 50;
 const COMPARED_COLUMN_COUNT = 12;
-const FREE_TEXT_COLUMN = /\b(notes?|comments?|tags?|details?|location)\b/;
+const FREE_TEXT_COLUMN =
+  /\b(notes?|comments?|tags?|details?|location|condition|how|method|mood|quality)\b/;
 const TIME_VALUE = /^\d|\d:\d\d/;
 const UTC_COLUMN = /\b(utc|gmt)$/;
 
@@ -27,6 +30,9 @@ export type Table = {
   columns: Columns;
   durationUnit: DurationUnit | undefined;
   isUtc: boolean;
+  /** Whether the start column is named for sleep, so that an unknown activity is a type of sleep. */
+  hasSleepStart: boolean;
+  extraSleepColumn: string | undefined;
   /** Set when the table has no activity column and is the log of another activity. */
   otherActivityHeading: string | undefined;
 };
@@ -42,7 +48,7 @@ function getTitle(row: CsvRow | undefined): string {
 
 /** Samples evenly, because some trackers group their rows by activity. */
 function getSampleRows(rows: CsvRow[]): CsvRow[] {
-  const step = Math.ceil(rows.length / ACTIVITY_SAMPLE_PAIR_COUNT);
+  const step = Math.ceil((2 * rows.length) / SAMPLE_ROW_COUNT);
   // Adjacent pairs include both activities of a log that alternates between two.
   return rows.filter((_, index) => index % step < 2);
 }
@@ -56,16 +62,20 @@ function inferActivityColumn(
   sampleRows: CsvRow[],
   isSleepLog: boolean,
 ): number {
+  // Titles and repeated headers have no time, and do not count.
+  const dataRows = sampleRows.filter(row =>
+    row.cells.some(cell => TIME_VALUE.test(cell)),
+  );
   return header.cells.findIndex((name, columnIndex) => {
     if (TIME_VALUE.test(name) || FREE_TEXT_COLUMN.test(normalizeName(name))) {
       return false;
     }
-    const kinds = sampleRows
+    const kinds = dataRows
       .map(row => getActivityKind(getCell(row, columnIndex)))
       .filter(kind => kind !== 'unknown');
     return (
-      kinds.length > sampleRows.length / 2 &&
-      (!isSleepLog || kinds.includes('sleep'))
+      kinds.length > dataRows.length / 2 &&
+      (kinds.includes('sleep') || (!isSleepLog && kinds.includes('other')))
     );
   });
 }
@@ -76,7 +86,7 @@ function createTable(
   sampleRows: CsvRow[],
 ): Table {
   const columns = findColumns(header.cells);
-  const isSleepLog = hasSleepHeading(header.cells, title);
+  const isSleepLog = [title, ...header.cells].some(hasSleepWord);
   // A repeated name, such as `Event`, lists details of the sleep and not its activity.
   if (
     columns.activity === NO_COLUMN ||
@@ -87,14 +97,20 @@ function createTable(
   if (columns.child === columns.activity) {
     columns.child = NO_COLUMN;
   }
+  const startName = getCell(header, columns.start);
+  const otherActivityHeading = isOtherActivityTitle(title)
+    ? title
+    : header.cells.find(isOtherActivityColumn)?.trim();
   return {
     header,
     columns,
     durationUnit: findDurationUnit(getCell(header, columns.duration)),
-    isUtc: UTC_COLUMN.test(normalizeName(getCell(header, columns.start))),
+    isUtc: UTC_COLUMN.test(normalizeName(startName)),
+    hasSleepStart: hasSleepWord(startName),
+    extraSleepColumn: findExtraSleepColumn(header.cells, columns),
     otherActivityHeading:
       columns.activity === NO_COLUMN && !isSleepLog
-        ? findOtherActivityHeading(header.cells, title)
+        ? otherActivityHeading
         : undefined,
   };
 }
@@ -145,25 +161,28 @@ export async function assignTables(
     getTitle(rows[headerIndex - 1]),
     getSampleRows(bodyRows),
   );
-  let previousRow = header;
 
   await forEachInBatches(
     bodyRows,
-    row => {
-      if (isRepeatedHeader(row, table) && getTitle(previousRow) === '') {
+    (row, index) => {
+      const isRepeated = isRepeatedHeader(row, table);
+      if (!isRepeated && !isHeader(row, table)) {
+        tableRows.push({lineNumber: row.lineNumber, cells: row.cells, table});
         return;
       }
-      if (isHeader(row, table)) {
-        const title = getTitle(previousRow);
-        if (title !== '' && previousRow !== table.header) {
-          // The title was appended as a row of the table above.
-          tableRows.pop();
-        }
-        table = createTable(row, title, []);
-      } else {
-        tableRows.push({lineNumber: row.lineNumber, cells: row.cells, table});
+      const title = getTitle(bodyRows[index - 1]);
+      if (title !== '' && tableRows.at(-1)?.table === table) {
+        // The title was appended as a row of the table above.
+        tableRows.pop();
       }
-      previousRow = row;
+      // Under a title that names no activity, such as a month, the same table continues.
+      if (!isRepeated || getActivityKind(title) !== 'unknown') {
+        const sampleRows = bodyRows.slice(
+          index + 1,
+          index + 1 + SAMPLE_ROW_COUNT,
+        );
+        table = createTable(row, title, sampleRows);
+      }
     },
     onBatchEnd,
   );

@@ -50,6 +50,10 @@ export type Timestamp =
   | {kind: 'empty'}
   | {kind: 'unreadable'};
 
+export function hasTime({kind}: Timestamp): boolean {
+  return kind === 'clock' || kind === 'unix';
+}
+
 /** Parses `Z`, `UTC`, `+0200` or `(UTC+02:00)`. Returns null for any other text. */
 export function parseOffsetMs(text: string): number | null {
   const match = text === '' ? null : OFFSET.exec(text);
@@ -117,8 +121,8 @@ function matchTime(text: string): RegExpExecArray | null {
 /** The defaults come from other columns, and apply where `text` has no date or offset of its own. */
 export function parseTimestamp(
   text: string,
-  defaultDateText: string,
-  defaultOffsetMs: number | null,
+  defaultDateText = '',
+  defaultOffsetMs: number | null = null,
 ): Timestamp {
   if (NO_VALUE.test(text)) {
     return {kind: 'empty'};

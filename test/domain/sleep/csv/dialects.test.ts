@@ -14,6 +14,10 @@ it.each([
     'a title',
     'Ada, August, 2024\n\nstart;end\n2024-08-19 20:10;2024-08-20 05:40',
   ],
+  [
+    'a title that names a feeding app',
+    `Exported from Feed Baby\nstart,end\n${NIGHT_ROW}`,
+  ],
   ['padded cells', ' start , end \n 2024-08-19 20:10 , 2024-08-20 05:40 '],
   [
     'unescaped quotes in a note',

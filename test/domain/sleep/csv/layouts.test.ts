@@ -77,6 +77,32 @@ describe('tracker layouts', () => {
       'Start,End,UTC offset',
       '2024-08-19 22:10,2024-08-20 07:40,+02:00',
     ],
+    [
+      'a bedtime and a later sleep onset',
+      'Date,Bedtime,Asleep at,Woke at',
+      '2024-08-19,19:45,20:10,5:40',
+    ],
+    [
+      'an awake column as the end',
+      'Date,Asleep,Awake',
+      '2024-08-19,20:10,5:40',
+    ],
+    [
+      'a duration beside the time spent awake',
+      'Date,Start,Duration,Awake time',
+      '2024-08-19,20:10,9:30,2:15',
+    ],
+    ['the columns Down and Up', 'Date,Down,Up', '2024-08-19,20:10,5:40'],
+    [
+      'an unknown type under a sleep start',
+      'Sleep start,Sleep end,Type',
+      `${NIGHT_ROW},Crib`,
+    ],
+    [
+      'a status that describes the waking',
+      'Start,End,Status',
+      `${NIGHT_ROW},Woke up crying`,
+    ],
     ['German column names', 'Datum;Beginn;Ende', '19.08.2024;20:10;05:40'],
   ])('reads %s', async (_, header, row) => {
     expect(await importLines([header, row])).toEqual(ONLY_NIGHT);
@@ -98,14 +124,21 @@ describe('tracker layouts', () => {
 });
 
 describe('activities', () => {
-  it.each(['Sleep', 'NAP', 'Night', 'Night sleep', 'long_sleep', 'Nap 2'])(
-    'imports the activity %s',
-    async activity => {
-      expect(
-        await importLines(['Type,Start,End', `${activity},${NIGHT_ROW}`]),
-      ).toEqual(ONLY_NIGHT);
-    },
-  );
+  it.each([
+    'Sleep',
+    'NAP',
+    'Night',
+    'Night sleep',
+    'long_sleep',
+    'Nap 2',
+    'Catnap',
+    'Morning',
+    'Nap after feed',
+  ])('imports the activity %s', async activity => {
+    expect(
+      await importLines(['Type,Start,End', `${activity},${NIGHT_ROW}`]),
+    ).toEqual(ONLY_NIGHT);
+  });
 
   it.each([
     'Feed',
@@ -113,6 +146,7 @@ describe('activities', () => {
     'Night waking',
     'Bedtime routine',
     'Failed nap',
+    'No nap',
     'Weight',
   ])('ignores the activity %s', async activity => {
     expect(
@@ -124,7 +158,7 @@ describe('activities', () => {
     [
       'an activity column of an unknown name',
       [
-        'What,Start,End',
+        'Label,Start,End',
         'Bottle,2024-08-19 19:00,2024-08-19 19:20',
         `Sleep,${NIGHT_ROW}`,
       ],
@@ -159,6 +193,16 @@ describe('activities', () => {
       ],
     ],
     [
+      'its header repeated below a month',
+      [
+        'Label,Start,End',
+        `Sleep,${NIGHT_ROW}`,
+        'September',
+        'Label,Start,End',
+        'Bottle,2024-09-01 19:00,2024-09-01 19:20',
+      ],
+    ],
+    [
       'a table without intervals',
       [
         'Time,Duration (min)',
@@ -176,6 +220,21 @@ describe('activities', () => {
       });
     },
   );
+
+  it('continues a sleep log that counts feeds below the title of a month', async () => {
+    const result = await importLines([
+      'Sleep diary',
+      'Start,End,Feeds',
+      '2024-07-31 20:00,2024-08-01 06:00,1',
+      'August',
+      'Start,End,Feeds',
+      `${NIGHT_ROW},2`,
+    ]);
+
+    expect(result).toMatchObject({
+      intervals: [{startAt: '2024-07-31T20:00:00.000Z'}, NIGHT],
+    });
+  });
 
   it('reads a titled sleep log that also counts feeds', async () => {
     expect(

@@ -3,7 +3,7 @@ import {importLines, importText, NIGHT, NIGHT_ROW} from './importLines';
 it.each([
   ['an empty file', '', {code: 'emptyFile'}],
   ['white space', '\uFEFF \r\n\r\n', {code: 'emptyFile'}],
-  ['a header alone', 'start,end\n', {code: 'emptyFile'}],
+  ['a header alone', 'start,end\n', {code: 'noRows'}],
   ['a picture', '\uFFFDPNG\r\n\u001A\n\0\0\0\rIHDR', {code: 'notText'}],
   [
     'a workbook',
@@ -18,10 +18,32 @@ it.each([
     {code: 'noEndColumn'},
   ],
   [
-    'two sleeps in a row',
+    'a repeated start column',
     `Start,End,Start,End\n${NIGHT_ROW},,`,
-    {code: 'duplicateColumn', columnName: 'Start'},
+    {code: 'multipleSleepsPerRow', columnName: 'Start'},
   ],
+  [
+    'numbered naps',
+    'Date,Nap 1 start,Nap 1 end\n2024-08-19,13:00,14:00',
+    {code: 'multipleSleepsPerRow', columnName: 'Nap 1 start'},
+  ],
+  [
+    'a second numbered start',
+    `Start,End,Start 2,End 2\n${NIGHT_ROW},,`,
+    {code: 'multipleSleepsPerRow', columnName: 'Start 2'},
+  ],
+  [
+    'a nap beside a night',
+    'Date,Nap start,Nap end,Bedtime,Wake\n2024-08-19,13:00,14:00,20:10,5:40',
+    {code: 'multipleSleepsPerRow', columnName: 'Nap start'},
+  ],
+  [
+    'a wake time that precedes the bedtime of its row',
+    'Date,Wake time,Bedtime\n2024-08-19,5:40,20:10',
+    {code: 'multipleSleepsPerRow', columnName: 'Wake time'},
+  ],
+  ['dates and notes', 'Date,Notes\n2024-08-19,calm', {code: 'noStartColumn'}],
+  ['daily totals', 'Date,Hours\n2024-08-19,13', {code: 'noStartColumn'}],
   [
     'durations without a unit',
     'Start,Duration\n2024-08-19 20:10,9',
