@@ -35,6 +35,7 @@ export function getUpdateOptions(isAsleep: boolean): UpdateOptions {
     ...commonOptions,
     capabilities,
     compactCapabilities: capabilities,
+    icon: resolveDrawable('ic_heart'),
     rewindIcon: resolveDrawable(isAsleep ? 'ic_awake' : 'ic_asleep'),
     android: {
       appKilledPlaybackBehavior: AppKilledPlaybackBehavior.ContinuePlayback,

@@ -142,6 +142,12 @@ describe('the lock-screen card by platform', () => {
     expect(nativePlayer.updateOptions).toHaveBeenCalledTimes(1);
   });
 
+  it("shows the app's own status icon on android", async () => {
+    await startPlayer('android');
+
+    expect(getAppliedOptions()).toMatchObject({icon: {uri: 'ic_heart'}});
+  });
+
   it('keeps playing on android when the app is swiped away', async () => {
     await startPlayer('android');
 

@@ -17,7 +17,7 @@ jest.mock('react-native-track-player', () => {
 jest.mock('../../../src/assets/sounds/soundAssets', () => ({
   SOUND_ASSETS: {deepWomb: 1, rain: 2},
 }));
-jest.mock('../../../src/assets/images/artwork.png', () => 3, {virtual: true});
+jest.mock('../../../src/assets/images/artwork.png', () => 3);
 
 export const PLATFORMS = ['ios', 'android'] as const;
 

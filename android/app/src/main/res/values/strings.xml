@@ -4,6 +4,8 @@
 
     <string name="live_display_channel_name">Timer and buttons</string>
     <string name="live_display_channel_description">Shows the timer, Pause, Next sound and Asleep while Lullbeat is on.</string>
+    <!-- Replaces the track player's "temporary_channel", which the system settings would list. -->
+    <string name="rntp_temporary_channel_name">Starting the sound</string>
 
     <string name="widget_small_name">Night light</string>
     <string name="widget_small_description">Turn the light and sound on or off.</string>
