@@ -7,7 +7,7 @@ app_directory=android/app/src/main/java/app/lullbeat
 shared_directory=android/shared/src/main/java/app/lullbeat/shared
 wear_directory=android/wear/src/main/java/app/lullbeat/wear
 source_paths=(
-  "$app_directory"/{surface/CommandQueue,widget/Beat}.kt
+  "$app_directory"/{surface/CommandQueue,surface/StoredSnapshot,widget/Beat}.kt
   "$shared_directory"/{DoubleTapFilter,SnapshotPrediction,SurfaceCommand,SurfaceSnapshot}.kt
   "$wear_directory"/{heart/Measurement,remote/RemoteState,remote/VolumeControl}.kt
   scripts/native/android/tests/*.kt
