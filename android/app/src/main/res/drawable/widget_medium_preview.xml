@@ -1,15 +1,15 @@
 <!-- The gallery picture before Android 12, which introduced previewLayout. -->
 <layer-list xmlns:android="http://schemas.android.com/apk/res/android">
     <item
-        android:width="310dp"
-        android:height="140dp"
+        android:width="276dp"
+        android:height="180dp"
         android:drawable="@drawable/widget_background"
         android:gravity="top|left"
         android:left="0dp"
         android:top="0dp" />
     <item
-        android:width="124dp"
-        android:height="124dp"
+        android:width="112dp"
+        android:height="112dp"
         android:drawable="@drawable/widget_glow"
         android:gravity="top|left"
         android:left="8dp"
@@ -19,41 +19,41 @@
         android:height="48dp"
         android:drawable="@drawable/widget_button"
         android:gravity="top|left"
-        android:left="136dp"
-        android:top="46dp" />
+        android:left="8dp"
+        android:top="124dp" />
     <item
         android:width="24dp"
         android:height="24dp"
         android:drawable="@drawable/ic_power"
         android:gravity="top|left"
-        android:left="148dp"
-        android:top="58dp" />
+        android:left="20dp"
+        android:top="136dp" />
     <item
         android:width="48dp"
         android:height="48dp"
         android:drawable="@drawable/widget_button"
         android:gravity="top|left"
-        android:left="192dp"
-        android:top="46dp" />
+        android:left="64dp"
+        android:top="124dp" />
     <item
         android:width="24dp"
         android:height="24dp"
         android:drawable="@drawable/ic_next_sound"
         android:gravity="top|left"
-        android:left="204dp"
-        android:top="58dp" />
+        android:left="76dp"
+        android:top="136dp" />
     <item
-        android:width="48dp"
+        android:width="148dp"
         android:height="48dp"
         android:drawable="@drawable/widget_button"
         android:gravity="top|left"
-        android:left="248dp"
-        android:top="46dp" />
+        android:left="120dp"
+        android:top="124dp" />
     <item
         android:width="24dp"
         android:height="24dp"
         android:drawable="@drawable/ic_asleep"
         android:gravity="top|left"
-        android:left="260dp"
-        android:top="58dp" />
+        android:left="182dp"
+        android:top="136dp" />
 </layer-list>

@@ -1,33 +1,32 @@
+<!-- The buttons have their own row, because four cells can be as narrow as 250 dp. -->
 <LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
     android:id="@android:id/background"
     android:layout_width="match_parent"
     android:layout_height="match_parent"
     android:background="@drawable/widget_background"
-    android:baselineAligned="false"
-    android:gravity="center_vertical"
-    android:orientation="horizontal"
-    android:padding="6dp">
-
-    <FrameLayout
-        android:layout_width="0dp"
-        android:layout_height="match_parent"
-        android:layout_weight="1">
-
-        <include layout="@layout/widget_light" />
-    </FrameLayout>
+    android:orientation="vertical"
+    android:padding="8dp">
 
     <LinearLayout
-        android:layout_width="wrap_content"
-        android:layout_height="wrap_content"
-        android:layout_marginLeft="4dp"
-        android:layout_marginRight="8dp"
-        android:orientation="vertical">
+        android:layout_width="match_parent"
+        android:layout_height="0dp"
+        android:layout_weight="1"
+        android:baselineAligned="false"
+        android:gravity="center_vertical"
+        android:orientation="horizontal">
 
-        <!-- The weight makes large text shrink this block rather than displace the buttons. -->
+        <FrameLayout
+            android:layout_width="0dp"
+            android:layout_height="match_parent"
+            android:layout_weight="1">
+
+            <include layout="@layout/widget_light" />
+        </FrameLayout>
+
         <LinearLayout
-            android:layout_width="match_parent"
+            android:layout_width="0dp"
             android:layout_height="wrap_content"
-            android:layout_weight="1"
+            android:layout_weight="1.3"
             android:orientation="vertical">
 
             <TextView
@@ -43,40 +42,38 @@
                 android:text="@string/status_playing"
                 android:textColor="@color/text_muted" />
         </LinearLayout>
+    </LinearLayout>
 
-        <LinearLayout
-            android:layout_width="wrap_content"
+    <LinearLayout
+        android:layout_width="match_parent"
+        android:layout_height="48dp"
+        android:baselineAligned="false"
+        android:orientation="horizontal">
+
+        <ImageButton
+            android:id="@+id/power_button"
+            style="@style/WidgetPowerButton" />
+
+        <ImageButton
+            android:id="@+id/next_sound_button"
+            style="@style/WidgetIconButton"
+            android:layout_marginLeft="8dp"
+            android:contentDescription="@string/next_sound"
+            android:src="@drawable/ic_next_sound" />
+
+        <Button
+            android:id="@+id/sleep_button"
+            style="@style/WidgetText"
+            android:layout_width="0dp"
             android:layout_height="48dp"
-            android:layout_marginTop="6dp"
-            android:baselineAligned="false"
-            android:orientation="horizontal">
-
-            <ImageButton
-                android:id="@+id/power_button"
-                style="@style/WidgetPowerButton" />
-
-            <ImageButton
-                android:id="@+id/next_sound_button"
-                style="@style/WidgetIconButton"
-                android:layout_marginLeft="6dp"
-                android:contentDescription="@string/next_sound"
-                android:src="@drawable/ic_next_sound" />
-
-            <Button
-                android:id="@+id/sleep_button"
-                style="@style/WidgetText"
-                android:layout_width="wrap_content"
-                android:layout_height="48dp"
-                android:layout_marginLeft="6dp"
-                android:background="@drawable/widget_button"
-                android:drawableLeft="@drawable/ic_asleep"
-                android:drawablePadding="4dp"
-                android:minWidth="98dp"
-                android:paddingLeft="10dp"
-                android:paddingRight="12dp"
-                android:stateListAnimator="@null"
-                android:text="@string/asleep"
-                android:textAllCaps="false" />
-        </LinearLayout>
+            android:layout_marginLeft="8dp"
+            android:layout_weight="1"
+            android:background="@drawable/widget_button"
+            android:drawableLeft="@drawable/ic_asleep"
+            android:paddingLeft="16dp"
+            android:paddingRight="16dp"
+            android:stateListAnimator="@null"
+            android:text="@string/asleep"
+            android:textAllCaps="false" />
     </LinearLayout>
 </LinearLayout>
