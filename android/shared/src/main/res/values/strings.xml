@@ -11,6 +11,7 @@
     <string name="status_off">Off</string>
     <string name="status_playing">Playing</string>
     <string name="status_paused">Paused</string>
+    <string name="status_fading">Fading out</string>
     <string name="status_fades_out_at">Fades out at %1$s</string>
     <string name="status_asleep_since">Asleep since %1$s</string>
 </resources>
