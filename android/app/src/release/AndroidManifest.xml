@@ -7,6 +7,12 @@
         tools:node="remove" />
 
     <application>
+        <!-- The track player exports it, and a start by another app would remove the media card. -->
+        <service
+            android:name="com.doublesymmetry.trackplayer.service.MusicService"
+            android:exported="false"
+            tools:replace="android:exported" />
+
         <!-- Without a backend, the telemetry uploader of Play Billing discards its events. -->
         <service
             android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
