@@ -4,7 +4,10 @@ import {runChecks} from '../runChecks';
 import {findSyntaxErrors} from '../syntax';
 import {findComponentProblems, findServicePermissionProblems} from './manifest';
 import {APPLICATION_MODULES, MODULES} from './modules';
-import {findKotlinReferenceProblems, findXmlReferenceProblems} from './resources';
+import {
+  findKotlinReferenceProblems,
+  findXmlReferenceProblems,
+} from './resources';
 import {findTurboModuleProblems} from './turboModules';
 import {findWidgetLayoutProblems} from './widgetLayouts';
 import {findXmlErrors} from './xml';
@@ -12,7 +15,10 @@ import {findXmlErrors} from './xml';
 runChecks([
   {
     name: 'Kotlin files have valid syntax',
-    findProblems: () => listFiles('android', '.kt').flatMap(path => findSyntaxErrors('kotlin', path)),
+    findProblems: () =>
+      listFiles('android', '.kt').flatMap(path =>
+        findSyntaxErrors('kotlin', path),
+      ),
   },
   {
     name: 'Android XML files are well-formed',
@@ -32,7 +38,8 @@ runChecks([
   },
   {
     name: 'Foreground service types have their permissions',
-    findProblems: () => APPLICATION_MODULES.flatMap(findServicePermissionProblems),
+    findProblems: () =>
+      APPLICATION_MODULES.flatMap(findServicePermissionProblems),
   },
   {
     name: 'Widget layouts use only views that RemoteViews allows',

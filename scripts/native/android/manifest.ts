@@ -33,7 +33,9 @@ export function findComponentProblems(module: GradleModule): string[] {
       // An application needs no class of its own.
       .filter(name => name !== '' || tag !== 'application');
     const classNames = classes
-      .filter(({superclassName}) => superclassPattern.test(superclassName ?? ''))
+      .filter(({superclassName}) =>
+        superclassPattern.test(superclassName ?? ''),
+      )
       .map(({qualifiedName}) => qualifiedName);
     return [
       ...declaredNames
@@ -48,7 +50,11 @@ export function findComponentProblems(module: GradleModule): string[] {
 
 function getServicePermissions(serviceType: string): string[] {
   const suffix = serviceType.replace(/[A-Z]/g, '_$&').toUpperCase();
-  return ['FOREGROUND_SERVICE', `FOREGROUND_SERVICE_${suffix}`, ...(RUNTIME_PERMISSIONS_BY_SERVICE_TYPE[serviceType] ?? [])].map(name => `android.permission.${name}`);
+  return [
+    'FOREGROUND_SERVICE',
+    `FOREGROUND_SERVICE_${suffix}`,
+    ...(RUNTIME_PERMISSIONS_BY_SERVICE_TYPE[serviceType] ?? []),
+  ].map(name => `android.permission.${name}`);
 }
 
 export function findServicePermissionProblems(module: GradleModule): string[] {
@@ -58,10 +64,16 @@ export function findServicePermissionProblems(module: GradleModule): string[] {
     .filter(({tag}) => tag === 'uses-permission')
     .map(({attributes}) => attributes['android:name']);
   return elements
-    .flatMap(({attributes}) => attributes['android:foregroundServiceType']?.split('|') ?? [])
+    .flatMap(
+      ({attributes}) =>
+        attributes['android:foregroundServiceType']?.split('|') ?? [],
+    )
     .flatMap(serviceType =>
       getServicePermissions(serviceType)
         .filter(permission => !permissions.includes(permission))
-        .map(permission => `${path}: service type ${serviceType} needs ${permission}`),
+        .map(
+          permission =>
+            `${path}: service type ${serviceType} needs ${permission}`,
+        ),
     );
 }

@@ -1,5 +1,10 @@
 import {readText} from '../files';
-import {listModuleFiles, MODULES, readNamespace, type GradleModule} from './modules';
+import {
+  listModuleFiles,
+  MODULES,
+  readNamespace,
+  type GradleModule,
+} from './modules';
 import {readElements} from './xml';
 
 const RESOURCE_PATH_PATTERN = /\/res\/([a-z]+)[^/]*\/([^./]+)\./;
@@ -13,9 +18,14 @@ function readDefinitions(path: string): string[] {
   if (directoryType === 'values') {
     return readElements(path)
       .filter(({depth}) => depth === 1)
-      .map(({tag, attributes}) => `${tag.replace(/^\w+-array$/, 'array')}/${attributes.name}`);
+      .map(
+        ({tag, attributes}) =>
+          `${tag.replace(/^\w+-array$/, 'array')}/${attributes.name}`,
+      );
   }
-  const ids = path.endsWith('.xml') ? readText(path).match(/(?<=@\+)id\/\w+/g) : null;
+  const ids = path.endsWith('.xml')
+    ? readText(path).match(/(?<=@\+)id\/\w+/g)
+    : null;
   return [`${directoryType}/${fileName}`, ...(ids ?? [])];
 }
 
@@ -25,7 +35,10 @@ function listDefinitions(module: GradleModule): string[] {
 
 /** XML sees the resources of its own module and of the shared module. */
 export function findXmlReferenceProblems(module: GradleModule): string[] {
-  const definitions = [...listDefinitions(module), ...listDefinitions('shared')];
+  const definitions = [
+    ...listDefinitions(module),
+    ...listDefinitions('shared'),
+  ];
   return listModuleFiles(module, '.xml').flatMap(path =>
     [...readText(path).matchAll(/(?<=@)[a-z]+\/[\w.]+/g)]
       .filter(([reference]) => !definitions.includes(reference))
@@ -36,8 +49,11 @@ export function findXmlReferenceProblems(module: GradleModule): string[] {
 /** Returns the package of the `R` class that `className` denotes in `sourceText`. */
 function resolveResourcePackage(sourceText: string, className: string): string {
   const alias = className === 'R' ? '' : ` as ${className}`;
-  const importMatch = new RegExp(`^import (.+)\\.R${alias}$`, 'm').exec(sourceText);
-  const packageMatch = className === 'R' ? /^package (.+)$/m.exec(sourceText) : null;
+  const importMatch = new RegExp(`^import (.+)\\.R${alias}$`, 'm').exec(
+    sourceText,
+  );
+  const packageMatch =
+    className === 'R' ? /^package (.+)$/m.exec(sourceText) : null;
   return (importMatch ?? packageMatch)?.[1] ?? '';
 }
 
@@ -45,7 +61,10 @@ function resolveResourcePackage(sourceText: string, className: string): string {
 export function findKotlinReferenceProblems(module: GradleModule): string[] {
   const definitionsByPackage = new Map(
     MODULES.filter(other => other === module || other === 'shared').map(
-      visibleModule => [readNamespace(visibleModule), listDefinitions(visibleModule)],
+      visibleModule => [
+        readNamespace(visibleModule),
+        listDefinitions(visibleModule),
+      ],
     ),
   );
   return listModuleFiles(module, '.kt').flatMap(path => {
@@ -53,7 +72,9 @@ export function findKotlinReferenceProblems(module: GradleModule): string[] {
     return [...sourceText.matchAll(/(?<![\w.])(R|SharedR)\.([a-z]+)\.(\w+)/g)]
       .filter(([, className = '', type, name]) => {
         const packageName = resolveResourcePackage(sourceText, className);
-        return !definitionsByPackage.get(packageName)?.includes(`${type}/${name}`);
+        return !definitionsByPackage
+          .get(packageName)
+          ?.includes(`${type}/${name}`);
       })
       .map(([reference]) => `${path}: ${reference} is not defined`);
   });

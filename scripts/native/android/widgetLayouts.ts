@@ -3,7 +3,24 @@ import {readElements} from './xml';
 
 /** What `RemoteViews` inflates on every supported Android version. */
 const ALLOWED_TAGS = [
-  'AdapterViewFlipper', 'AnalogClock', 'Button', 'Chronometer', 'FrameLayout', 'GridLayout', 'GridView', 'ImageButton', 'ImageView', 'LinearLayout', 'ListView', 'ProgressBar', 'RelativeLayout', 'StackView', 'TextClock', 'TextView', 'ViewFlipper', 'include',
+  'AdapterViewFlipper',
+  'AnalogClock',
+  'Button',
+  'Chronometer',
+  'FrameLayout',
+  'GridLayout',
+  'GridView',
+  'ImageButton',
+  'ImageView',
+  'LinearLayout',
+  'ListView',
+  'ProgressBar',
+  'RelativeLayout',
+  'StackView',
+  'TextClock',
+  'TextView',
+  'ViewFlipper',
+  'include',
 ];
 
 export function findWidgetLayoutProblems(): string[] {

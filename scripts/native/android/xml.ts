@@ -32,7 +32,11 @@ export function readElements(path: string): XmlElement[] {
 }
 
 export function findXmlErrors(paths: string[]): string[] {
-  const {error, stderr} = spawnSync('xmllint', ['--nonet', '--noout', ...paths], {encoding: 'utf8'});
+  const {error, stderr} = spawnSync(
+    'xmllint',
+    ['--nonet', '--noout', ...paths],
+    {encoding: 'utf8'},
+  );
   if (error) {
     return [`Cannot run xmllint: ${error.message}`];
   }
