@@ -3,6 +3,7 @@ import {App} from './App';
 import {name as appName} from './app.json';
 import type {AppPlatform} from './src/context/PlatformContext';
 import {createAppStore, type AppStore} from './src/redux/store';
+import {checkDeadlines} from './src/redux/thunks/deadlines';
 import {launchApp} from './src/redux/thunks/lifecycle';
 import {synchronizeLog} from './src/redux/thunks/sleepLog';
 
@@ -18,6 +19,7 @@ export function registerApp(platform: AppPlatform): AppStore {
     // Native code keeps the process alive until this task resolves.
     AppRegistry.registerHeadlessTask('SurfaceCommands', () => async () => {
       await launch;
+      store.dispatch(checkDeadlines());
       await store.dispatch(synchronizeLog());
     });
   }
