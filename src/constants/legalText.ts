@@ -1,5 +1,5 @@
 import type {ArticleSection} from '../types/article';
-import {MEDICAL_NOTICE} from './messages';
+import {HEART_SOURCE_MESSAGE, MEDICAL_NOTICE} from './messages';
 
 export const TERMS_SECTIONS: ArticleSection[] = [
   {
@@ -54,12 +54,13 @@ export const PRIVACY_SECTIONS: ArticleSection[] = [
   {
     heading: 'Microphone',
     paragraphs: [
-      'If you turn on cry detection, the microphone is open from when you turn Lullbeat on until it turns off. Sound is analyzed on this phone, a second at a time, and is never recorded, saved or sent.',
+      'If you turn on cry detection, the microphone is open from when you turn Lullbeat on until it turns off, also in the background and with the screen locked. Sound is analyzed on this phone, a second at a time, and is never recorded, saved or sent.',
     ],
   },
   {
     heading: 'Heart rate',
     paragraphs: [
+      HEART_SOURCE_MESSAGE,
       'While you measure on your watch, your heart rate goes to your phone to set the tempo. Lullbeat keeps no heart-rate history and saves no workout. Your watch’s own health app may keep the readings that its sensor takes.',
       'Lullbeat sends a reading only while the watch is connected to the phone. If the direct link drops at that moment, the watch’s own system may relay it, encrypted, over the internet.',
     ],

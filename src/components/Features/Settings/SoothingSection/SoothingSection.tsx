@@ -1,5 +1,6 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import {View} from 'react-native';
+import {HEART_SOURCE_MESSAGE} from '../../../../constants/messages';
 import {ROUTES} from '../../../../constants/routes';
 import {SECOND_MS} from '../../../../constants/time';
 import {usePlatform} from '../../../../context/PlatformContext';
@@ -66,7 +67,7 @@ export function SoothingSection() {
       <SectionTitle title="Soothing" />
       <ListRow
         title="Cry detection"
-        subtitle="Listens only while Lullbeat is on. Nothing is recorded. Not a baby monitor."
+        subtitle="The microphone listens for crying only while Lullbeat is on, also in the background. Nothing is recorded. Not a baby monitor."
         isChecked={cryDetection}
         onPress={() => void dispatch(changeCryDetection(!cryDetection))}
       />
@@ -89,7 +90,11 @@ export function SoothingSection() {
         onPress={() => navigation.navigate(ROUTES.soothePreset)}
       />
       <FadeControl />
-      <ListRow title="Watch" value={WATCH_STATUS_TEXTS[watchStatus]} />
+      <ListRow
+        title="Watch"
+        subtitle={HEART_SOURCE_MESSAGE}
+        value={WATCH_STATUS_TEXTS[watchStatus]}
+      />
     </>
   );
 }
