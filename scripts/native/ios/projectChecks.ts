@@ -110,7 +110,9 @@ function findEntryProblems(): string[] {
     ...compareValues('Release ENTRY_FILE', releaseEntry, 'index.js'),
     ...(DEBUG_ENTRIES.includes(debugEntry)
       ? []
-      : [`LULLBEAT_DEBUG_ENTRY must be ${DEBUG_ENTRIES.join(' or ')}, got "${debugEntry}"`]),
+      : [
+          `LULLBEAT_DEBUG_ENTRY must be ${DEBUG_ENTRIES.join(' or ')}, got "${debugEntry}"`,
+        ]),
   ];
 }
 
