@@ -1,4 +1,4 @@
-import {getLightOpacity, sampleLight} from '../support/light';
+import {getOpacity, sampleLight} from '../support/light';
 import {advanceScreen, renderApp} from '../support/renderApp';
 import {getButton} from '../support/userActions';
 
@@ -30,7 +30,7 @@ describe('acceptance check 4: timer fade', () => {
     const app = await playWithTimerFor(80_000);
 
     expect(app.audioPlayer.transport).toBe('stopped');
-    expect(getLightOpacity()).toBeCloseTo(0);
+    expect(getOpacity('light')).toBeCloseTo(0);
     expect(getButton('Turn on')).toBeOnTheScreen();
   });
 });

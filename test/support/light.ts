@@ -7,8 +7,8 @@ import type {TestApp} from './startApp';
 const FRAME_MS = 16;
 const BEAT_SECONDS = 0.8;
 
-export function getLightOpacity(): number {
-  return getAnimatedStyle(screen.getByTestId('light') as never)
+export function getOpacity(testId: 'light' | 'controls'): number {
+  return getAnimatedStyle(screen.getByTestId(testId) as never)
     .opacity as number;
 }
 
@@ -23,7 +23,7 @@ export async function sampleLight(app: TestApp, durationMs: number) {
     await advanceScreen(app, FRAME_MS);
     samples.push({
       timeMs,
-      opacity: getLightOpacity(),
+      opacity: getOpacity('light'),
       audioPhase: (app.audioPlayer.positionSeconds / BEAT_SECONDS) % 1,
     });
   }
