@@ -24,3 +24,21 @@ export async function getSortedRanges(
   );
   return sortInBatches(ranges, compareRanges, () => onBatchEnd(1));
 }
+
+/** A binary search. `sortedRanges` must not overlap, so that their ends are sorted too. */
+export function findFirstEndingAfter(
+  sortedRanges: readonly IntervalRange[],
+  timeMs: number,
+): IntervalRange | undefined {
+  let lowIndex = 0;
+  let highIndex = sortedRanges.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if ((sortedRanges[middleIndex]?.endMs ?? Infinity) > timeMs) {
+      highIndex = middleIndex;
+    } else {
+      lowIndex = middleIndex + 1;
+    }
+  }
+  return sortedRanges[lowIndex];
+}

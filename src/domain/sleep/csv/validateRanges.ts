@@ -4,7 +4,11 @@ import {validateEntry} from '../validateEntry';
 import {forEachInBatches, sortInBatches, type OnBatchEnd} from './batches';
 import type {SkippedRow, SkipReason} from './importResult';
 import type {RowRange} from './readRanges';
-import {compareRanges, type IntervalRange} from './sortedRanges';
+import {
+  compareRanges,
+  findFirstEndingAfter,
+  type IntervalRange,
+} from './sortedRanges';
 
 /** Open rows come last, so that one cannot cause a finished row to be skipped. */
 function compareRows(first: RowRange, second: RowRange): number {
@@ -29,20 +33,15 @@ export async function validateRanges(
 ): Promise<{intervals: SleepInterval[]; skippedRows: SkippedRow[]}> {
   const intervals: SleepInterval[] = [];
   const skippedRows: SkippedRow[] = [];
-  const findForFinishedRow = createNeighbourFinder(existingRanges);
-  const findForOpenRow = createNeighbourFinder(existingRanges);
 
   await forEachInBatches(
     await sortInBatches(ranges, compareRows, () => onBatchEnd(0)),
     ({lineNumber, startMs, endMs}) => {
-      const isOpen = endMs === Infinity;
       const interval = {
         startAt: toIsoString(startMs),
-        endAt: isOpen ? null : toIsoString(endMs),
+        endAt: endMs === Infinity ? null : toIsoString(endMs),
       };
-      const existing = isOpen
-        ? findForOpenRow(startMs)
-        : findForFinishedRow(startMs);
+      const existing = findFirstEndingAfter(existingRanges, startMs);
       const neighbours = [existing?.interval, intervals.at(-1)].filter(
         neighbour => neighbour !== undefined,
       );
@@ -60,15 +59,4 @@ export async function validateRanges(
     onBatchEnd,
   );
   return {intervals, skippedRows};
-}
-
-/** The returned function finds the first range that ends after `startMs`, which must not decrease between calls. */
-function createNeighbourFinder(sortedRanges: readonly IntervalRange[]) {
-  let index = 0;
-  return (startMs: number): IntervalRange | undefined => {
-    while ((sortedRanges[index]?.endMs ?? Infinity) <= startMs) {
-      index += 1;
-    }
-    return sortedRanges[index];
-  };
 }

@@ -27,6 +27,12 @@ it('writes local times with their offsets, sorted by start', async () => {
   ]);
 });
 
+it('writes an offset of zero as a number', async () => {
+  expect(await exportSleepCsv([OPEN])).toContain(
+    '2024-12-01 11:00:00.500 (UTC+00:00)',
+  );
+});
+
 it.each(TIME_ZONES)(
   'restores the instants exported in %s in another time zone',
   async timeZone => {
