@@ -7,6 +7,13 @@ import {
 import {formatCount} from './formatCount';
 import {formatEntryError} from './formatEntryError';
 
+const MAX_LISTED_NAME_COUNT = 3;
+
+function formatNames(names: string[]): string {
+  const list = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  return names.length > MAX_LISTED_NAME_COUNT ? `${list}, …` : list;
+}
+
 export function formatImportError(error: ImportError): string {
   switch (error.code) {
     case 'emptyFile':
@@ -14,11 +21,13 @@ export function formatImportError(error: ImportError): string {
     case 'noRows':
       return 'This file is empty below its column names.';
     case 'notText':
-      return 'This isn’t a CSV text file. If it’s a spreadsheet, save it as CSV UTF-8 first.';
+      return 'This isn’t a CSV text file. Pictures and PDFs can’t be imported. If it’s a spreadsheet, save it as CSV UTF-8 first.';
     case 'fileTooLarge':
       return `This file is larger than ${MAX_IMPORT_BYTE_COUNT / 1e6} MB. Split it into smaller files.`;
     case 'tooManyRows':
       return `This file has more than ${formatCount(MAX_IMPORT_ROW_COUNT, 'row', 'rows')}. Split it into smaller files.`;
+    case 'singleColumn':
+      return 'Everything in this file is in one column. Use the original export, or split it with your spreadsheet’s “Text to Columns”.';
     case 'noStartColumn':
       return 'This file has no start column. Name the column “Start”.';
     case 'noEndColumn':
@@ -28,7 +37,7 @@ export function formatImportError(error: ImportError): string {
     case 'unknownDurationUnit':
       return `The column “${error.columnName}” doesn’t give its unit. Add it to the name, as in “Duration (min)”.`;
     case 'multipleChildren':
-      return `This file has more than one child (${error.childNames.join(', ')}). Export one child at a time.`;
+      return `This file has more than one child (${formatNames(error.childNames)}). Export one child at a time.`;
     case 'notSleepLog':
       return `This doesn’t look like a sleep log, because it has “${error.heading}” in its headings. If it is one, name its start column “Sleep start”.`;
     case 'mixedDateOrder':

@@ -5,7 +5,7 @@ const SLEEP_WORD =
 const OTHER_ACTIVITY_WORD =
   /\b((breast)?feed(s|ings?)?|nursing|breast|bottles?|formula|milk|solids?|food|meals?|pump(s|ed|ings?)?|diapers?|napp(y|ies)|baths?|tummy|play(time)?|walks?|medicines?|milestones?)\b/;
 
-export type ActivityKind = 'sleep' | 'awake' | 'other' | 'unknown';
+type ActivityKind = 'sleep' | 'awake' | 'other' | 'unknown';
 
 /** The first pattern that matches a normalized activity gives its kind. */
 const ACTIVITY_PATTERNS: {pattern: RegExp; kind: ActivityKind}[] = [
@@ -19,7 +19,7 @@ const ACTIVITY_PATTERNS: {pattern: RegExp; kind: ActivityKind}[] = [
   },
   {
     pattern:
-      /\b(not? \w+|attempt(ed)?|failed|missed|refused|skipped|routine)\b/,
+      /\b(not? (a?sleep|nap)\w*|attempt(ed)?|failed|missed|refused|skipped|routine)\b/,
     kind: 'other',
   },
   {pattern: OTHER_ACTIVITY_WORD, kind: 'other'},

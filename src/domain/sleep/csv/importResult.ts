@@ -30,6 +30,8 @@ export type ImportError =
   | {code: 'notText'}
   | {code: 'fileTooLarge'}
   | {code: 'tooManyRows'}
+  /** A spreadsheet opened the file with another delimiter, and saved each line as one quoted cell. */
+  | {code: 'singleColumn'}
   | {code: 'noStartColumn'}
   /** The file has neither an end nor a duration column. */
   | {code: 'noEndColumn'}

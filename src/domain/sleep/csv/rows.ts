@@ -38,6 +38,9 @@ function hasContent(cells: string[]): boolean {
 function describeMissingHeader(candidates: string[][]): ImportError {
   let hasStartColumn = false;
   for (const cells of candidates) {
+    if (hasIntervalColumns(findColumns(cells[0]?.split(/[,;]/) ?? []))) {
+      return {code: 'singleColumn'};
+    }
     const columns = findColumns(cells);
     const columnName = findExtraSleepColumn(cells, columns);
     if (columnName && columns.start !== NO_COLUMN) {

@@ -20,12 +20,12 @@ import {normalizeName} from './text';
 const SAMPLE_ROW_COUNT = 50;
 const COMPARED_COLUMN_COUNT = 12;
 const FREE_TEXT_COLUMN =
-  /\b(notes?|comments?|tags?|details?|location|condition|how|method|mood|quality)\b/;
+  /\b(notes?|comments?|tags?|details?|location|where|condition|how|method|mood|quality)\b/;
 const TIME_VALUE = /^\d|\d:\d\d/;
 const UTC_COLUMN = /\b(utc|gmt)$/;
 
 /** What a header says about the rows below it. Some files have one table per activity. */
-export type Table = {
+type Table = {
   header: CsvRow;
   columns: Columns;
   durationUnit: DurationUnit | undefined;
@@ -70,12 +70,15 @@ function inferActivityColumn(
     if (TIME_VALUE.test(name) || FREE_TEXT_COLUMN.test(normalizeName(name))) {
       return false;
     }
-    const kinds = dataRows
-      .map(row => getActivityKind(getCell(row, columnIndex)))
-      .filter(kind => kind !== 'unknown');
+    const activities = dataRows
+      .map(row => getCell(row, columnIndex))
+      .filter(text => getActivityKind(text) !== 'unknown');
+    const hasOtherActivity = activities.some(
+      text => getActivityKind(text) === 'other',
+    );
     return (
-      kinds.length > dataRows.length / 2 &&
-      (kinds.includes('sleep') || (!isSleepLog && kinds.includes('other')))
+      activities.length > dataRows.length / 2 &&
+      (activities.some(hasSleepWord) || (!isSleepLog && hasOtherActivity))
     );
   });
 }

@@ -28,9 +28,9 @@ const TIME_RANGE = /^\d\d?[:h.]\d\d[\sapm.]*-|\s\d:\d\d([ap]m)?-/i;
 const MIN_24_HOUR_RATIO = 0.1;
 
 /** Unknown for an hour from 1 to 12 that has no meridiem. */
-export type HourCycle = 'h12' | 'h24' | 'unknown';
+type HourCycle = 'h12' | 'h24' | 'unknown';
 
-export type ClockTimestamp = {
+type ClockTimestamp = {
   kind: 'clock';
   /** Empty if the row gives the time alone. */
   dateText: string;

@@ -236,6 +236,17 @@ describe('activities', () => {
     });
   });
 
+  it('does not take a column of times of day as the activity', async () => {
+    const result = await importLines([
+      'Start,End,Period',
+      '2024-08-19 09:00,2024-08-19 10:00,Morning',
+      '2024-08-19 12:00,2024-08-19 13:00,Midday',
+      `${NIGHT_ROW},Night`,
+    ]);
+
+    expect(result).toHaveProperty('intervals.length', 3);
+  });
+
   it('reads a titled sleep log that also counts feeds', async () => {
     expect(
       await importLines(['Sleep diary', 'Start,End,Feeds', `${NIGHT_ROW},2`]),

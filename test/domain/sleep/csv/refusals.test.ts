@@ -11,6 +11,11 @@ it.each([
     {code: 'notText'},
   ],
   ['invalid UTF-8', '\uFFFD', {code: 'notText'}],
+  [
+    'lines saved as single cells',
+    `"start,end"\n"${NIGHT_ROW}"`,
+    {code: 'singleColumn'},
+  ],
   ['a file without a header', NIGHT_ROW, {code: 'noStartColumn'}],
   [
     'a start column alone',
