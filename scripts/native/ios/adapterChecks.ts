@@ -1,7 +1,7 @@
 import {runCodegen} from '../codegen';
 import {listFiles, readText} from '../files';
 import type {Check} from '../types';
-import {findMatches} from './compare';
+import {findMatches} from '../compare';
 
 type CodegenConfig = {
   name: string;

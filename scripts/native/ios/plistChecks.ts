@@ -2,7 +2,7 @@ import {basename} from 'node:path';
 import {parse} from 'plist';
 import {listFiles, readText} from '../files';
 import type {Check} from '../types';
-import {compareLists, compareValues, findMatches} from './compare';
+import {compareLists, compareValues, findMatches} from '../compare';
 import {
   APP,
   getBuildSetting,

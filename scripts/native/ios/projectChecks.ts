@@ -1,6 +1,6 @@
 import {listFiles} from '../files';
 import type {Check} from '../types';
-import {compareLists, compareValues, findMatches} from './compare';
+import {compareLists, compareValues, findMatches} from '../compare';
 import {
   APP,
   getBuildSetting,

@@ -1,7 +1,7 @@
 import {XMLValidator} from 'fast-xml-parser';
 import {readText} from '../files';
 import type {Check} from '../types';
-import {compareLists, compareValues, findMatches} from './compare';
+import {compareLists, compareValues, findMatches} from '../compare';
 import {project} from './project';
 
 const SCHEME_PATH =
