@@ -9,9 +9,9 @@ export type FakeDevice = Device & {
   setForeground: (isForeground: boolean) => void;
 };
 
-export function createFakeDevice(isInitiallyForeground = true): FakeDevice {
+export function createFakeDevice(): FakeDevice {
   const {subscribe, emit} = createEmitter<boolean>();
-  let isCurrentlyForeground = isInitiallyForeground;
+  let isCurrentlyForeground = true;
   const device: FakeDevice = {
     isKeptAwake: false,
     areSystemBarsHidden: false,

@@ -35,12 +35,10 @@ export function createQueueItem(fields: CommandFields): QueueItem {
   };
 }
 
-export function createFakeSurfaceBridge(
-  queue: QueueItem[] = [],
-): FakeSurfaceBridge {
+export function createFakeSurfaceBridge(): FakeSurfaceBridge {
   const {subscribe, emit} = createEmitter<void>();
   const bridge: FakeSurfaceBridge = {
-    queue,
+    queue: [],
     snapshots: [],
     outcomes: [],
     permissionRequestCount: 0,

@@ -7,10 +7,7 @@ import {registerApp} from '../../registerApp';
 import {exportSleepCsv} from '../../src/domain/sleep/exportSleepCsv';
 import {commitImport, previewImport} from '../../src/redux/thunks/logTransfer';
 import {createFakeBilling} from '../fakes/createFakeBilling';
-import {createFakeCryDetector} from '../fakes/createFakeCryDetector';
-import {createFakeDevice} from '../fakes/createFakeDevice';
-import {createFakeHeartSource} from '../fakes/createFakeHeartSource';
-import {createFakeSurfaceBridge} from '../fakes/createFakeSurfaceBridge';
+import {createFakeServices} from '../fakes/createFakeServices';
 import {createSampleEntries} from '../fakes/createSampleEntries';
 import {BrowserDateTimePicker} from './BrowserDateTimePicker';
 import {ControlPanel} from './ControlPanel';
@@ -18,14 +15,11 @@ import {createBrowserAudioPlayer} from './createBrowserAudioPlayer';
 import {createBrowserFileTransfer} from './createBrowserFileTransfer';
 
 const services = {
+  ...createFakeServices(),
   audioPlayer: createBrowserAudioPlayer(),
   billing: createFakeBilling(createAsyncStorage('fakeStore')),
-  cryDetector: createFakeCryDetector(),
-  device: createFakeDevice(),
   fileTransfer: createBrowserFileTransfer(),
-  heartSource: createFakeHeartSource(),
   storage: createAsyncStorage('lullbeat'),
-  surfaceBridge: createFakeSurfaceBridge(),
 };
 
 const store = registerApp({services, DateTimePicker: BrowserDateTimePicker});

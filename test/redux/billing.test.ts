@@ -7,7 +7,7 @@ import {
 } from '../../src/redux/thunks/billing';
 import {startPlayback} from '../../src/redux/thunks/playback';
 import {toIsoString} from '../../src/utils/toIsoString';
-import {moveClock, NOW, NOW_MS} from '../support/clock';
+import {skipTime, NOW, NOW_MS} from '../support/clock';
 import {restartApp, startApp, type TestApp} from '../support/startApp';
 
 const YESTERDAY = toIsoString(NOW_MS - DAY_MS);
@@ -75,7 +75,7 @@ describe('online', () => {
 
   it('a return to the foreground advances checkedAt', async () => {
     const app = await startApp();
-    moveClock(DAY_MS);
+    skipTime(DAY_MS);
 
     await app.setForeground(true);
 

@@ -9,7 +9,7 @@ import {
 import {startPlayback} from '../../src/redux/thunks/playback';
 import type {Settings} from '../../src/domain/settings/settings';
 import {MINUTE_MS} from '../../src/constants/time';
-import {flushPromises, moveClock} from '../support/clock';
+import {flushPromises, skipTime} from '../support/clock';
 import {startApp} from '../support/startApp';
 
 function startListening(settings: Partial<Settings> = {}) {
@@ -103,7 +103,7 @@ describe('a cry', () => {
     async (delayMs, expectedStatus) => {
       const app = await startSoothing();
       await app.dispatch(setSound('fan'));
-      moveClock(delayMs);
+      skipTime(delayMs);
 
       await app.emitCry();
 
@@ -131,7 +131,7 @@ describe('a cry', () => {
 
   it('is ignored during the fade', async () => {
     const app = await startListening({timerMinutes: 1});
-    moveClock(65_000);
+    skipTime(65_000);
 
     await app.emitCry();
 
@@ -166,7 +166,7 @@ describe('the microphone', () => {
   it('closes on its first frame after a pause of 30 min', async () => {
     const app = await startListening();
     await app.emitAudioEvents('remotePause');
-    moveClock(30 * MINUTE_MS);
+    skipTime(30 * MINUTE_MS);
 
     app.cryDetector.microphone.emitFrame(new Float32Array(16_000));
     await flushPromises();

@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '../../src/constants/time';
 import {stopPlayback} from '../../src/redux/slices/playbackSlice';
 import {setSound, setTempo} from '../../src/redux/slices/settingsSlice';
-import {moveClock} from '../support/clock';
+import {skipTime} from '../support/clock';
 import {restartApp, startApp} from '../support/startApp';
 
 const RAMP_UP = [0, 0.125, 0.25, 0.375, 0.5, 0.625, 0.75, 0.875, 1];
@@ -106,7 +106,7 @@ describe('events from the player', () => {
   it('stay paused through a call that comes after the headphones were disconnected', async () => {
     const app = await startApp({isPlaying: true});
     await app.emitAudioEvents('outputLoss');
-    moveClock(MINUTE_MS);
+    skipTime(MINUTE_MS);
 
     await app.emitAudioEvents('interruptionStart', 'interruptionEnd');
 
@@ -150,7 +150,7 @@ describe('a player error', () => {
     async (delayMs, expectedStatus) => {
       const app = await startApp({isPlaying: true});
       await app.emitAudioEvents('error');
-      moveClock(delayMs);
+      skipTime(delayMs);
 
       await app.emitAudioEvents('error');
 

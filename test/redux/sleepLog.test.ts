@@ -12,7 +12,7 @@ import {
 } from '../../src/redux/thunks/sleepLog';
 import type {AppThunk} from '../../src/redux/types';
 import {toIsoString} from '../../src/utils/toIsoString';
-import {moveClock, NOW} from '../support/clock';
+import {moveClock, skipTime, NOW} from '../support/clock';
 import {
   createEntry,
   createInterval,
@@ -65,7 +65,7 @@ describe('Asleep and Awake', () => {
     async (delayMs, expectedEndAt) => {
       const app = await startApp();
       await app.dispatch(logSleepTap('logAsleep'));
-      moveClock(delayMs);
+      skipTime(delayMs);
 
       await app.dispatch(logSleepTap('logAwake'));
 
@@ -125,7 +125,7 @@ describe('Undo', () => {
   it('refuses to remove an entry that a widget has closed since', async () => {
     const app = await startApp();
     const change = await applyChange(app, logSleepTap('logAsleep'));
-    moveClock(2000);
+    skipTime(2000);
     await app.sendCommand({type: 'logAwake'});
 
     expect(await app.dispatch(undoChange(change))).toEqual({

@@ -8,7 +8,7 @@ import {
 } from '../../src/redux/thunks/sleepLog';
 import {retryStorage} from '../../src/redux/thunks/storage';
 import storageVersion1 from '../fixtures/storageVersion1.json';
-import {moveClock, NOW, NOW_MS} from '../support/clock';
+import {skipTime, NOW, NOW_MS} from '../support/clock';
 import {restartApp, startApp, type AppOptions} from '../support/startApp';
 import {
   createStoredValues,
@@ -157,7 +157,7 @@ describe('an unreadable log', () => {
   it('keeps a widget’s Asleep queued until it loads', async () => {
     const app = await startApp(failReadOf('sleepLog'));
     await app.sendCommand({type: 'logAsleep'});
-    moveClock(MINUTE_MS);
+    skipTime(MINUTE_MS);
 
     const restartedApp = await restartApp(app);
 
@@ -232,7 +232,7 @@ it.each([
     const storedValues = createStoredValues({entries});
     const app = await startApp({storedValues});
     await app.dispatch(logSleepTap('logAsleep'));
-    moveClock(MINUTE_MS);
+    skipTime(MINUTE_MS);
     await app.dispatch(logSleepTap('logAwake'));
     await app.dispatch(deleteEntry(entries[0]!));
     await app.dispatch(eraseAllEntries());

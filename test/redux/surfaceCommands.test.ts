@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {createQueueItem} from '../../dev/fakes/createFakeSurfaceBridge';
 import {HOUR_MS, MINUTE_MS} from '../../src/constants/time';
 import {logSleepTap} from '../../src/redux/thunks/sleepLog';
-import {moveClock, NOW, NOW_MS} from '../support/clock';
+import {moveClock, skipTime, NOW, NOW_MS} from '../support/clock';
 import {createEntry} from '../support/entries';
 import {restartApp, startApp, type TestApp} from '../support/startApp';
 import {
@@ -237,7 +237,7 @@ describe('with delayed commands, taps in the app and process ends', () => {
     let app = await startApp();
     const tapTimes = [];
     for (const [index, name] of deliveryNames.entries()) {
-      moveClock(10 * MINUTE_MS);
+      skipTime(10 * MINUTE_MS);
       tapTimes.push(new Date().toISOString());
       app = await DELIVERIES[name](
         app,

@@ -7,7 +7,7 @@ import {
   setVolume,
 } from '../../src/redux/slices/settingsSlice';
 import {changeTimer, startPlayback} from '../../src/redux/thunks/playback';
-import {moveClock} from '../support/clock';
+import {moveClock, skipTime} from '../support/clock';
 import {startApp, type TestApp} from '../support/startApp';
 
 const OPTIONS = {
@@ -57,7 +57,7 @@ describe('the countdown', () => {
   it('counts from the start of playback', async () => {
     const app = await startApp();
     await app.dispatch(changeTimer(15));
-    moveClock(HOUR_MS);
+    skipTime(HOUR_MS);
 
     await app.dispatch(startPlayback());
 
@@ -135,7 +135,7 @@ describe('a pause', () => {
   it('keeps the timer counting', async () => {
     const app = await startApp(OPTIONS);
     await app.emitAudioEvents('remotePause');
-    moveClock(40_000);
+    skipTime(40_000);
 
     await app.emitAudioEvents('remotePlay');
 
@@ -161,7 +161,7 @@ describe('a pause', () => {
   it('that passed the deadline makes Play start afresh', async () => {
     const app = await startApp(OPTIONS);
     await app.emitAudioEvents('remotePause');
-    moveClock(5 * MINUTE_MS);
+    skipTime(5 * MINUTE_MS);
 
     await app.emitAudioEvents('remotePlay');
 
@@ -171,7 +171,7 @@ describe('a pause', () => {
   it('for a call does not resume after the deadline', async () => {
     const app = await startApp(OPTIONS);
     await app.emitAudioEvents('interruptionStart');
-    moveClock(5 * MINUTE_MS);
+    skipTime(5 * MINUTE_MS);
 
     await app.emitAudioEvents('interruptionEnd');
 

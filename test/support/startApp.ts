@@ -1,24 +1,9 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
-import {
-  createFakeAudioPlayer,
-  type FakeAudioPlayer,
-} from '../../dev/fakes/createFakeAudioPlayer';
-import {
-  createFakeBilling,
-  type FakeOutcome,
-} from '../../dev/fakes/createFakeBilling';
-import {createFakeCryDetector} from '../../dev/fakes/createFakeCryDetector';
-import {createFakeDevice} from '../../dev/fakes/createFakeDevice';
-import {createFakeFileTransfer} from '../../dev/fakes/createFakeFileTransfer';
-import {createFakeHeartSource} from '../../dev/fakes/createFakeHeartSource';
-import {
-  createFakeStorage,
-  type StoredValues,
-} from '../../dev/fakes/createFakeStorage';
-import {
-  createFakeSurfaceBridge,
-  type CommandFields,
-} from '../../dev/fakes/createFakeSurfaceBridge';
+import type {FakeAudioPlayer} from '../../dev/fakes/createFakeAudioPlayer';
+import type {FakeOutcome} from '../../dev/fakes/createFakeBilling';
+import {createFakeServices} from '../../dev/fakes/createFakeServices';
+import type {StoredValues} from '../../dev/fakes/createFakeStorage';
+import type {CommandFields} from '../../dev/fakes/createFakeSurfaceBridge';
 import type {ProductId} from '../../src/domain/entitlement/entitlement';
 import {listEntries} from '../../src/domain/sleep/partitions';
 import {createAppStore} from '../../src/redux/store';
@@ -26,7 +11,7 @@ import {launchApp} from '../../src/redux/thunks/lifecycle';
 import {startPlayback} from '../../src/redux/thunks/playback';
 import type {AppThunk} from '../../src/redux/types';
 import type {QueueItem} from '../../src/services/surface/SurfaceBridge';
-import {flushPromises, moveClock, NOW_MS} from './clock';
+import {flushPromises, installFakeClock, NOW_MS, skipTime} from './clock';
 import {createStoredValues, type StoredData} from './storedValues';
 
 const PROGRESS_INTERVAL_MS = 250;
@@ -41,28 +26,19 @@ export type AppOptions = StoredData & {
   isPlaying?: boolean;
 };
 
-beforeEach(() => jest.useFakeTimers({now: NOW_MS}));
+beforeEach(() => installFakeClock(NOW_MS));
 
-function createFakeServices(options: AppOptions) {
-  const ownedProduct =
-    options.entitlement === null
-      ? ''
-      : (options.entitlement?.product ?? 'lifetime');
-  const services = {
-    audioPlayer: createFakeAudioPlayer(),
-    billing: createFakeBilling(createFakeStorage({ownedProduct})),
-    cryDetector: createFakeCryDetector(),
-    device: createFakeDevice(options.isForeground ?? false),
-    fileTransfer: createFakeFileTransfer(),
-    heartSource: createFakeHeartSource(),
-    storage: createFakeStorage(
-      options.storedValues ?? createStoredValues(options),
-    ),
-    surfaceBridge: createFakeSurfaceBridge(options.queue),
-  };
-  services.billing.outcome = options.billingOutcome ?? 'success';
-  services.storage.beforeRead =
-    options.beforeRead ?? services.storage.beforeRead;
+function createServices(options: AppOptions) {
+  const {entitlement} = options;
+  const services = createFakeServices(
+    entitlement === null ? '' : (entitlement?.product ?? 'lifetime'),
+  );
+  const {billing, device, storage, surfaceBridge} = services;
+  billing.outcome = options.billingOutcome ?? 'success';
+  device.setForeground(options.isForeground ?? false);
+  storage.values = {...(options.storedValues ?? createStoredValues(options))};
+  storage.beforeRead = options.beforeRead ?? storage.beforeRead;
+  surfaceBridge.queue = options.queue ?? [];
   return services;
 }
 
@@ -75,7 +51,7 @@ async function awaitEffects<Result>(result: Result): Promise<Awaited<Result>> {
 
 /** Launches the real store on stand-ins, with no screen and by default in the background. */
 export async function startApp(options: AppOptions = {}) {
-  const services = createFakeServices(options);
+  const services = createServices(options);
   const store = createAppStore(services);
   void store.dispatch(launchApp());
   await flushPromises();
@@ -131,7 +107,7 @@ export async function startApp(options: AppOptions = {}) {
       playFor(durationMs, stepMs => jest.advanceTimersByTimeAsync(stepMs)),
     /** Only the player's progress events reach the app, as on a locked phone. */
     advanceWithFrozenTimers: (durationMs: number) =>
-      playFor(durationMs, moveClock),
+      playFor(durationMs, skipTime),
   };
 }
 
@@ -142,7 +118,7 @@ export function restartApp(
   app: TestApp,
   options: AppOptions = {},
 ): Promise<TestApp> {
-  jest.useFakeTimers({now: Date.now()});
+  installFakeClock(Date.now());
   return startApp({
     storedValues: app.storage.values,
     queue: app.surfaceBridge.queue,
