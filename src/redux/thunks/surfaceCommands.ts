@@ -33,7 +33,7 @@ function applyPlaybackCommand(
     switch (command.type) {
       case 'startPlayback':
         dispatch(startPlayback());
-        await audioOutput.synchronize();
+        await audioOutput.waitForStart();
         return selectIsRunning(getState()) ? 'applied' : 'failed';
       case 'pausePlayback':
         dispatch(pausePlayback('user'));

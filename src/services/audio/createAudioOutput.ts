@@ -19,6 +19,8 @@ type Options = {
 export type AudioOutput = {
   /** Resolves once the player matches the target. */
   synchronize: () => Promise<void>;
+  /** Resolves once the sound has started or failed to, without waiting for its ramp. */
+  waitForStart: () => Promise<void>;
 };
 
 function callPlayer(player: AudioPlayer, step: AudioStep): Promise<void> {
@@ -43,6 +45,7 @@ export function createAudioOutput(
   let playerState = INITIAL_PLAYER_STATE;
   let shownCard: LockScreenCard | undefined;
   let cancelDelay = () => {};
+  let reportStart = () => {};
 
   const isForeground = () => getTarget(Date.now()).isForeground;
 
@@ -64,6 +67,9 @@ export function createAudioOutput(
       playerState = applyAudioStep(playerState, step);
       try {
         await callPlayer(player, step);
+        if (step.type === 'play') {
+          reportStart();
+        }
       } catch {
         if (step.type === 'stop') {
           // If the sound is still playing, its next progress event retries.
@@ -102,6 +108,15 @@ export function createAudioOutput(
     });
   }
 
+  async function waitForStart() {
+    if (playerState.transport !== 'playing') {
+      const start = new Promise<void>(resolve => {
+        reportStart = resolve;
+      });
+      await Promise.race([start, synchronize()]);
+    }
+  }
+
   player.subscribe(({type}) => {
     if (playerState.transport === 'stopped') {
       return;
@@ -113,5 +128,5 @@ export function createAudioOutput(
     }
   });
 
-  return {synchronize};
+  return {synchronize, waitForStart};
 }
