@@ -1,0 +1,24 @@
+/** Each test is a night that broke an invariant, reduced to its cause. */
+import {HOUR_MS} from '../../src/constants/time';
+import {moveClock, skipTime} from '../support/clock';
+import {restartApp, startApp} from '../support/startApp';
+
+it('counts the time of a call during which the clock moved back', async () => {
+  const app = await startApp({isPlaying: true, settings: {timerMinutes: 15}});
+  await app.emitAudioEvents('interruptionStart');
+  moveClock(-HOUR_MS);
+  skipTime(HOUR_MS);
+
+  await app.emitAudioEvents('interruptionEnd');
+
+  expect(app.audioPlayer.transport).toBe('stopped');
+});
+
+it('does not repeat a start from the watch when the process ends during its ramp', async () => {
+  const app = await startApp({isForeground: true});
+  await app.sendCommand({type: 'startPlayback', origin: 'watch'});
+
+  const restartedApp = await restartApp(app);
+
+  expect(restartedApp.audioPlayer.transport).toBe('stopped');
+});
