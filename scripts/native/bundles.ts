@@ -1,11 +1,10 @@
 /** Builds both release bundles as the native builds do, and checks their contents and sizes. */
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readdirSync, rmSync, statSync} from 'node:fs';
-import {relative} from 'node:path';
 import {SOUNDS} from '../../src/domain/sound/sounds';
 import {sumValues} from '../../src/utils/sumValues';
+import {getBundleDirectory, listBundledPaths, PLATFORMS} from './bundleFiles';
 import {compareValues} from './compare';
-import {readText} from './files';
 import {runChecks} from './runChecks';
 import type {Check} from './types';
 
@@ -45,12 +44,9 @@ function createSizeCheck(
   };
 }
 
-for (const platform of ['android', 'ios']) {
-  const outputDirectory = `build/bundle-${platform}`;
+for (const platform of PLATFORMS) {
+  const outputDirectory = getBundleDirectory(platform);
   buildBundle(platform, outputDirectory);
-  const {sources} = JSON.parse(readText(`${outputDirectory}/index.map`)) as {
-    sources: string[];
-  };
   const soundPaths = readdirSync(outputDirectory, {
     encoding: 'utf8',
     recursive: true,
@@ -62,9 +58,7 @@ for (const platform of ['android', 'ios']) {
     {
       name: `The ${platform} bundle has no development module`,
       findProblems: () =>
-        sources
-          .map(path => relative('.', path))
-          .filter(path => DEV_ONLY_PATTERN.test(path)),
+        listBundledPaths(platform).filter(path => DEV_ONLY_PATTERN.test(path)),
     },
     {
       name: `The ${platform} bundle has each sound once`,
