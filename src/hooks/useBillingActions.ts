@@ -28,15 +28,13 @@ export function useBillingActions() {
   const [isPending, setIsPending] = useState(false);
 
   function manageSubscription() {
-    billing
-      .openSubscriptionSettings()
-      .catch(() =>
-        showToast({
-          message:
-            'Couldn’t open your subscriptions. You can find them in the store app.',
-          isError: true,
-        }),
-      );
+    billing.openSubscriptionSettings().catch(() =>
+      showToast({
+        message:
+          'Couldn’t open your subscriptions. You can find them in the store app.',
+        isError: true,
+      }),
+    );
   }
 
   function reportOutcome(outcome: BillingOutcome) {

@@ -11,7 +11,7 @@ export type ToastContent = {
   action?: {label: string; onPress: () => void};
 };
 
-/** A new toast replaces the visible one. */
+/** A new toast replaces the visible one. Only one with a button covers the controls within a thumb's reach. */
 export function useShowToast() {
   const toast = useToast();
 
@@ -25,7 +25,7 @@ export function useShowToast() {
       <Notice message={message} isError={isError}>
         {action && <TextButton label={action.label} onPress={runAction} />}
       </Notice>,
-      {duration: TOAST_MS},
+      {duration: TOAST_MS, placement: action ? 'bottom' : 'top'},
     );
   };
 }

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {HOUR_MS, MINUTE_MS} from '../../src/constants/time';
-import {moveClock} from '../support/clock';
+import {skipTime} from '../support/clock';
 import {createEntry} from '../support/entries';
 import {advanceScreen, openApp, renderApp} from '../support/renderApp';
 import {startApp} from '../support/startApp';
@@ -136,7 +136,7 @@ describe('Asleep/Awake', () => {
 
   it('asks to end the open entry after a second Asleep from a widget', async () => {
     const app = await startApp({entries: [openEntry]});
-    moveClock(HOUR_MS);
+    skipTime(HOUR_MS);
     await app.sendCommand({type: 'logAsleep'});
 
     await openApp(app);
@@ -177,8 +177,8 @@ describe('Asleep/Awake', () => {
 describe('Follow heart', () => {
   it.each([
     [[], 'Open Lullbeat on your watch'],
-    [[72], 'Your heart: 72 BPM'],
-    [[110], 'Your heart: 110 BPM, tempo 90'],
+    [[72], 'You: 72 BPM'],
+    [[110], 'You: 110 BPM, tempo 90'],
   ])('with the samples %j shows “%s”', async (bpms, expectedText) => {
     const app = await renderApp();
     await pressControl('switch', /Follow heart/);

@@ -23,6 +23,6 @@ export const styles = StyleSheet.create({
     paddingLeft: spacing.m + sizes.touchTarget,
     paddingRight: spacing.m,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: spacing.s},
   content: {gap: spacing.m, paddingHorizontal: spacing.l},
 });

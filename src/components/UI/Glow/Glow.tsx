@@ -5,11 +5,11 @@ import {styles} from './styles';
 
 const HALO_STOPS = [
   {offset: 0.5, opacity: 0.96},
-  {offset: 0.56, opacity: 0.9},
-  {offset: 0.62, opacity: 0.66},
-  {offset: 0.68, opacity: 0.26},
-  {offset: 0.78, opacity: 0.1},
-  {offset: 0.9, opacity: 0.03},
+  {offset: 0.56, opacity: 0.86},
+  {offset: 0.62, opacity: 0.68},
+  {offset: 0.69, opacity: 0.34},
+  {offset: 0.78, opacity: 0.16},
+  {offset: 0.9, opacity: 0.06},
   {offset: 1, opacity: 0},
 ];
 

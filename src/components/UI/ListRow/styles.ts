@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.m,
     minHeight: sizes.pillHeight,
-    paddingVertical: spacing.s,
+    paddingVertical: spacing.m,
   },
   text: {flex: 1, gap: 1},
   value: {maxWidth: '60%', textAlign: 'right'},

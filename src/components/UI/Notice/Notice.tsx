@@ -23,7 +23,7 @@ export function Notice({message, isError, children}: Props) {
   return (
     <View style={[styles.notice, isError && styles.error]}>
       <View style={styles.content}>
-        <Icon color={colors[color]} size={sizes.icon} />
+        <Icon color={colors[color]} size={sizes.icon} style={styles.icon} />
         <AppText color={color} style={styles.message}>
           {message}
         </AppText>

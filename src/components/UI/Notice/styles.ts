@@ -21,5 +21,6 @@ export const styles = StyleSheet.create({
     maxWidth: '100%',
     padding: spacing.m,
   },
+  icon: {flexShrink: 0},
   message: {flexShrink: 1},
 });

@@ -5,6 +5,8 @@ import {styles} from './styles';
 
 /** Clears the buttons that are pinned to the bottom of a screen. */
 const BOTTOM_OFFSET = 150;
+/** Clears a screen's header. */
+const TOP_OFFSET = 90;
 
 type Props = {children: ReactNode};
 
@@ -16,6 +18,7 @@ export function ToastHost({children}: Props) {
   return (
     <ToastProvider
       offsetBottom={BOTTOM_OFFSET}
+      offsetTop={TOP_OFFSET}
       swipeEnabled={false}
       renderToast={renderToast}>
       {children}

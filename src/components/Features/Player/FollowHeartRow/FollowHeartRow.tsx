@@ -21,7 +21,7 @@ function formatReading(liveBpm: number | null, tempoBpm: number): string {
   }
   const isClamped =
     liveBpm < TEMPO_BPM_RANGE.min || liveBpm > TEMPO_BPM_RANGE.max;
-  return `Your heart: ${Math.round(liveBpm)} BPM${isClamped ? `, tempo ${tempoBpm}` : ''}`;
+  return `You: ${Math.round(liveBpm)} BPM${isClamped ? `, tempo ${tempoBpm}` : ''}`;
 }
 
 export function FollowHeartRow() {

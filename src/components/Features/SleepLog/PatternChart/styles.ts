@@ -2,9 +2,9 @@ import {StyleSheet} from 'react-native';
 import {colors, spacing} from '../../../../theme';
 
 export const styles = StyleSheet.create({
-  chart: {gap: 5, height: 164, paddingTop: spacing.xl},
+  chart: {gap: 4, height: 164, paddingTop: spacing.xl},
   grid: {
-    bottom: 0,
+    bottom: spacing.s,
     flexDirection: 'row',
     left: spacing.xl,
     position: 'absolute',
