@@ -32,8 +32,13 @@ module.exports = defineConfig(
   },
   {
     // A stand-in implements an asynchronous interface with nothing to await.
-    files: ['dev/**/*.{ts,tsx}', 'test/**/*.{ts,tsx}'],
+    files: ['{dev,scripts/bench,test}/**/*.{ts,tsx}'],
     rules: {'@typescript-eslint/require-await': 'off'},
+  },
+  {
+    // Redux declares `dispatch` and `getState` as methods, although neither uses `this`.
+    files: ['src/redux/listeners/*.ts'],
+    rules: {'@typescript-eslint/unbound-method': 'off'},
   },
   {
     files: ['*.tsx', 'src/**'],

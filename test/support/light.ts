@@ -8,8 +8,11 @@ const FRAME_MS = 16;
 const BEAT_SECONDS = 0.8;
 
 export function getOpacity(testId: 'light' | 'controls'): number {
-  return getAnimatedStyle(screen.getByTestId(testId) as never)
-    .opacity as number;
+  // Reanimated's types describe the phone build, where this function takes and returns nothing.
+  const getStyle = getAnimatedStyle as unknown as (element: object) => {
+    opacity: number;
+  };
+  return getStyle(screen.getByTestId(testId)).opacity;
 }
 
 export function getLightColor(): string {

@@ -10,7 +10,7 @@ const HOP_SECONDS = 0.001;
 const PEAK_WINDOW_SECONDS = 0.03;
 const DIP_WINDOW_SECONDS = 0.01;
 
-export type Continuity = {maxStepDb: number; minLevelDb: number};
+type Continuity = {maxStepDb: number; minLevelDb: number};
 
 /** Returns the RMS of every window of `windowSeconds` that starts at a multiple of `hopSeconds`. */
 export function getWindowedRms(
@@ -44,7 +44,7 @@ export function getLoopBoundary(loop: Signal): Signal {
 }
 
 /** Returns the largest step between adjacent samples and the lowest 10 ms level, in dBFS. */
-export function measureContinuity(signal: Signal): Continuity {
+function measureContinuity(signal: Signal): Continuity {
   const steps = signal
     .subarray(1)
     .map((sample, index) => sample - signal[index]!);

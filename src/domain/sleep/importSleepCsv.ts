@@ -21,7 +21,6 @@ export type {
   ImportError,
   ImportResult,
   ImportSuccess,
-  SkippedRow,
   SkipReason,
 } from './csv/importResult';
 

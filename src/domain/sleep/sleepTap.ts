@@ -4,7 +4,7 @@ import type {EntryOrigin, SleepEntry} from './sleepEntry';
 import type {RejectedTap} from './sleepLog';
 import {validateEntry} from './validateEntry';
 
-export const REPEATED_TAP_MS = 500;
+const REPEATED_TAP_MS = 500;
 
 /** A press of Asleep or Awake, in the app or on a surface. A new entry takes its `id`. */
 export type SleepTap = {

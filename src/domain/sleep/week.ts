@@ -34,7 +34,7 @@ export function getDayStartMs(timeMs: number, dayOffset = 0): number {
 }
 
 /** An open entry counts up to `nowMs`, for at most 24 h. It lasts at least 1 ms, so that it is always listed. */
-export function getCountedRange(entry: SleepEntry, nowMs: number): TimeRange {
+function getCountedRange(entry: SleepEntry, nowMs: number): TimeRange {
   const {startMs, endMs} = getTimeRange(entry);
   return {
     startMs,

@@ -13,7 +13,7 @@ export const PURCHASE_RESULTS = [
   'alreadyOwned',
 ] as const;
 
-export type PurchaseResult = (typeof PURCHASE_RESULTS)[number];
+type PurchaseResult = (typeof PURCHASE_RESULTS)[number];
 
 export type Billing = {
   /** Returns both products with localized prices, or rejects. */
