@@ -140,6 +140,7 @@ describe('purchases', () => {
 describe('About', () => {
   it.each([
     /is not a medical device/,
+    /is not a baby monitor/,
     /on their back, on a firm, flat surface, in an empty crib/,
     /stay on this phone/,
     /^\d+\.\d+\.\d+$/,

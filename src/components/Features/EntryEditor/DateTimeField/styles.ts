@@ -3,5 +3,5 @@ import {spacing} from '../../../../theme';
 
 export const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.m},
-  button: {flexGrow: 1, minWidth: '46%', paddingHorizontal: spacing.m},
+  button: {flexGrow: 1, minWidth: '40%', paddingHorizontal: spacing.m},
 });

@@ -3,11 +3,9 @@ import {useWindowDimensions, View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 import {HOUR_MS} from '../../../../constants/time';
 import {DAYS_PER_WEEK, type SleepDay} from '../../../../domain/sleep/week';
-import {colors} from '../../../../theme';
 import {AppText} from '../../../UI/AppText';
 import {styles} from './styles';
 
-const BAR_WIDTH = 24;
 const CHART_HEIGHT = 140;
 /** Leaves room for the label above the tallest bar. */
 const HEADROOM_RATIO = 1.15;
@@ -17,6 +15,11 @@ type Props = {
   selectedDayMs: number;
   onSelectDay: (dayStartMs: number) => void;
 };
+
+/** The chart's own bar is transparent and fills its column, which makes it a large enough target. */
+function renderBar(isSelected: boolean) {
+  return <View style={[styles.bar, isSelected && styles.selectedBar]} />;
+}
 
 function renderTotal(hours: number, width: number) {
   return (
@@ -35,10 +38,12 @@ function renderTotal(hours: number, width: number) {
 export function DailyTotalsChart({days, selectedDayMs, onSelectDay}: Props) {
   const [width, setWidth] = useState(useWindowDimensions().width);
   const columnWidth = width / DAYS_PER_WEEK;
-  const gap = columnWidth - BAR_WIDTH;
+
+  const selectedIndex = days.findIndex(
+    day => day.range.startMs === selectedDayMs,
+  );
   const bars = days.map(({range, totalMs}) => ({
     value: totalMs / HOUR_MS,
-    frontColor: range.startMs === selectedDayMs ? colors.accent : colors.chart,
     topLabelComponent:
       totalMs > 0
         ? () => renderTotal(totalMs / HOUR_MS, columnWidth)
@@ -57,10 +62,11 @@ export function DailyTotalsChart({days, selectedDayMs, onSelectDay}: Props) {
         width={width}
         height={CHART_HEIGHT}
         maxValue={Math.max(1, ...bars.map(bar => bar.value)) * HEADROOM_RATIO}
-        barWidth={BAR_WIDTH}
-        barBorderRadius={8}
-        spacing={gap}
-        initialSpacing={gap / 2}
+        barWidth={columnWidth}
+        frontColor="transparent"
+        barInnerComponent={(_bar, index) => renderBar(index === selectedIndex)}
+        spacing={0}
+        initialSpacing={0}
         endSpacing={0}
         disableScroll
         hideAxesAndRules
