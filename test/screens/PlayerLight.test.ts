@@ -96,6 +96,17 @@ describe('the controls', () => {
     },
   );
 
+  it('stay dim when the timer ends', async () => {
+    const app = await renderApp({
+      isPlaying: true,
+      settings: {timerMinutes: 1, fadeSeconds: 5},
+    });
+
+    await advanceScreen(app, 67_000);
+
+    expect(getOpacity('controls')).toBe(0.25);
+  });
+
   it('are restored by the next touch', async () => {
     const app = await renderApp({isPlaying: true});
     await advanceScreen(app, 22_000);

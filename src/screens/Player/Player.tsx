@@ -14,11 +14,11 @@ import {styles} from './styles';
 
 export function Player() {
   const insets = useSafeAreaInsets();
-  const {dimStyle, restartDimming} = useInactivityDimming();
+  const {dimStyle, restoreOpacity} = useInactivityDimming();
 
   /** Declines to handle the touch, so it still reaches the control under it. */
   function observeTouch() {
-    restartDimming();
+    restoreOpacity();
     return false;
   }
 
@@ -31,7 +31,7 @@ export function Player() {
         <Backdrop hasStars />
       </Animated.View>
       <View style={styles.lightArea}>
-        <Light />
+        <Light unlitStyle={dimStyle} />
         <Animated.View
           style={[styles.lightOverlay, {top: insets.top}, dimStyle]}>
           <PlayerHeader />
@@ -43,11 +43,11 @@ export function Player() {
           alwaysBounceVertical={false}
           persistentScrollbar
           contentContainerStyle={styles.scrollContent}>
+          <PlayerErrorNotice />
+          <StorageNotice />
           <PlayerControls />
         </ScrollView>
         <View style={styles.footer}>
-          <PlayerErrorNotice />
-          <StorageNotice />
           <ActionBar />
         </View>
       </Animated.View>

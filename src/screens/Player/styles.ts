@@ -15,5 +15,5 @@ export const styles = StyleSheet.create({
   },
   controls: {flexShrink: 1},
   scrollContent: {paddingHorizontal: spacing.l},
-  footer: {gap: spacing.s, paddingHorizontal: spacing.l, paddingTop: spacing.s},
+  footer: {paddingHorizontal: spacing.l, paddingTop: spacing.s},
 });

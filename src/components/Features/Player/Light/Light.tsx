@@ -1,3 +1,4 @@
+import type {ComponentProps} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useGlowStyle} from '../../../../context/GlowContext';
@@ -18,7 +19,9 @@ const BACKING_STOPS = [
   {offset: 0.66, opacity: 0},
 ];
 
-export function Light() {
+type Props = {unlitStyle: ComponentProps<typeof Animated.View>['style']};
+
+export function Light({unlitStyle}: Props) {
   const glowStyle = useGlowStyle();
   const isLit = useAppSelector(selectIsRunning);
   const colorHex = useAppSelector(selectOutputColor);
@@ -31,9 +34,9 @@ export function Light() {
           {isLit ? (
             <RadialFill colorHex={colors.black} stops={BACKING_STOPS} />
           ) : (
-            <View
+            <Animated.View
               testID="unlitDisc"
-              style={[styles.unlitDisc, {borderColor: colorHex}]}
+              style={[styles.unlitDisc, {borderColor: colorHex}, unlitStyle]}
             />
           )}
           <Animated.View

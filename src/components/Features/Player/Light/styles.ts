@@ -16,8 +16,7 @@ export const styles = StyleSheet.create({
     aspectRatio: 1,
     backgroundColor: colors.surface,
     borderRadius: 999,
-    borderWidth: 1.5,
-    opacity: 0.7,
+    borderWidth: 1,
     width: '62%',
   },
 });
