@@ -16,9 +16,14 @@ export function useShowToast() {
   const toast = useToast();
 
   return ({message, isError, action}: ToastContent) => {
+    // The button stays pressable while the toast fades out.
+    let hasRunAction = false;
     function runAction() {
-      toast.hideAll();
-      action?.onPress();
+      if (!hasRunAction) {
+        hasRunAction = true;
+        toast.hideAll();
+        action?.onPress();
+      }
     }
     toast.hideAll();
     toast.show(

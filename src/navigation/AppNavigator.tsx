@@ -103,7 +103,12 @@ export function AppNavigator() {
         )}
         {/* The key closes these screens when access changes, since the screen under them is removed. */}
         <Stack.Group navigationKey={String(hasAccess)}>
-          <Stack.Screen name={ROUTES.entryEditor} component={EntryEditor} />
+          <Stack.Screen
+            name={ROUTES.entryEditor}
+            component={EntryEditor}
+            // Each entry gets its own editor, so that no draft is saved over another entry.
+            getId={({params}) => params.entry?.id ?? 'new'}
+          />
           <Stack.Screen name={ROUTES.logTransfer} component={LogTransfer} />
           <Stack.Screen name={ROUTES.legal} component={Legal} />
         </Stack.Group>

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createEntry} from '../support/entries';
 import {renderApp} from '../support/renderApp';
 import {readStoredEntries} from '../support/storedValues';
@@ -141,4 +141,16 @@ it('leaves the entry as it was on Discard', async () => {
   await pressButtons('Back', 'Discard');
 
   expect(screen.getByText('1:00 PM – 3:00 PM')).toBeOnTheScreen();
+});
+
+it('does not carry a draft into the entry that a widget’s tap asks about', async () => {
+  const app = await renderApp({
+    entries: [createEntry('2027-01-08T20:00', null)],
+  });
+  await pressButtons('Sleep Log', 'Add');
+  await act(() => app.sendCommand({type: 'logAsleep'}));
+
+  await pressButtons('Set wake time');
+
+  expect(getButton('Fell asleep, time: 8:00 PM')).toBeOnTheScreen();
 });

@@ -31,6 +31,7 @@ export function EntryEditor({navigation, route: {params}}: Props) {
   const {runTask} = useExclusiveTask();
   const {draft, interval, isEdited, pickStart, pickEnd, toggleStillAsleep} =
     useEntryDraft(params);
+  // An error shows only as long as the draft that caused it is unchanged.
   const [error, setError] = useState<{message: string; draft: typeof draft}>();
   const [isClosing, setIsClosing] = useState(false);
 

@@ -27,6 +27,7 @@ function AndroidPicker({
       maximumDate: part === 'date' ? new Date() : undefined,
       onValueChange: (_event, date) => onConfirm(date),
       onDismiss: onCancel,
+      onError: onCancel,
     }),
   );
   useEffect(() => {

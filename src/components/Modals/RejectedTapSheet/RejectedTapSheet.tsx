@@ -22,10 +22,11 @@ export function RejectedTapSheet() {
     `${formatDate(instant)} at ${formatTime(instant)}`;
   const tapText = formatInstant(rejectedTap.tappedAt);
   const startText = formatInstant(entry.startAt);
+  const isAsleepTap = rejectedTap.type === 'logAsleep';
   const message =
-    rejectedTap.type === 'logAsleep'
+    isAsleepTap && rejectedTap.tappedAt >= entry.startAt
       ? `You tapped Asleep on ${tapText}, but the sleep from ${startText} had not ended. End that sleep first.`
-      : `You tapped Awake on ${tapText}, which doesn’t fit the sleep from ${startText}.`;
+      : `You tapped ${isAsleepTap ? 'Asleep' : 'Awake'} on ${tapText}, which doesn’t fit the sleep from ${startText}.`;
   const dismissSheet = () => dispatch(setRejectedTap(null));
 
   return (

@@ -1,3 +1,4 @@
+import {Mutex} from 'async-mutex';
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useRef, type ComponentRef, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -9,13 +10,27 @@ import {AppText} from '../../UI/AppText';
 import {IconButton} from '../../UI/IconButton';
 import {styles} from './styles';
 
+/** iOS refuses a modal while another is open or closing, and the refused one then blocks every touch. */
+const modalMutex = new Mutex();
+const DISMISSAL_MS = 400;
+
 type Props = {title: string; onClose: () => void; children: ReactNode};
 
-/** A bottom sheet as tall as its content. It is open while it is mounted. */
+/** A bottom sheet as tall as its content. It is open while it is mounted, once any earlier sheet has closed. */
 export function Sheet({title, onClose, children}: Props) {
   const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
   const insets = useSafeAreaInsets();
-  useEffect(() => sheetRef.current?.open(), []);
+
+  useEffect(() => {
+    const lock = modalMutex.acquire();
+    void lock.then(() => sheetRef.current?.open());
+    return () => {
+      setTimeout(
+        () => void lock.then(releaseLock => releaseLock()),
+        DISMISSAL_MS,
+      );
+    };
+  }, []);
 
   return (
     <RBSheet
