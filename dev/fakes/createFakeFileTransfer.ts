@@ -15,7 +15,6 @@ export function createFakeFileTransfer(): FakeFileTransfer {
       return text === null
         ? null
         : {
-            name: 'sleep.csv',
             byteCount: text.length,
             readText: async () => text,
           };

@@ -11,7 +11,6 @@ export function createBrowserFileTransfer(): FileTransfer {
         input.onchange = () => {
           const file = input.files![0]!;
           resolve({
-            name: file.name,
             byteCount: file.size,
             readText: () => file.text(),
           });

@@ -52,6 +52,7 @@ export function createAppStore(services: Services): AppStore {
     snapshotPublisher: createSnapshotPublisher(services.surfaceBridge, () =>
       selectSurfaceSnapshot(store.getState()),
     ),
+    unacknowledgedOutcomes: new Map(),
   };
 
   const listenerMiddleware = createListenerMiddleware<

@@ -6,6 +6,7 @@ import type {
 } from '@reduxjs/toolkit';
 import type {Mutex} from 'async-mutex';
 import type {Persistor} from 'redux-persist';
+import type {CommandOutcome} from '../domain/surface/surfaceCommand';
 import type {AudioOutput} from '../services/audio/createAudioOutput';
 import type {Services} from '../services/Services';
 import type {SnapshotPublisher} from '../services/surface/createSnapshotPublisher';
@@ -22,6 +23,8 @@ export type StoreContext = Services & {
   engines: StorageEngines;
   getPersistor: () => Persistor;
   snapshotPublisher: SnapshotPublisher;
+  /** By command id. A command whose acknowledgement failed is still queued, and must not be applied again. */
+  unacknowledgedOutcomes: Map<string, CommandOutcome>;
 };
 
 export type AppDispatch = ThunkDispatch<RootState, StoreContext, UnknownAction>;

@@ -9,6 +9,7 @@ import {startPlayback} from '../../src/redux/thunks/playback';
 import {toIsoString} from '../../src/utils/toIsoString';
 import {skipTime, NOW, NOW_MS} from '../support/clock';
 import {restartApp, startApp, type TestApp} from '../support/startApp';
+import {failReadOf} from '../support/storedValues';
 
 const YESTERDAY = toIsoString(NOW_MS - DAY_MS);
 
@@ -43,6 +44,18 @@ describe('offline', () => {
       billingOutcome: 'offline',
       entitlement: {product: 'monthly', expiresAt: YESTERDAY},
     });
+
+    expect(getAccess(app)).toBe('granted');
+  });
+
+  it('a refresh reads a cache that was unreadable at launch', async () => {
+    const app = await startApp({
+      billingOutcome: 'offline',
+      ...failReadOf('entitlement'),
+    });
+    app.storage.beforeRead = async () => {};
+
+    await app.dispatch(refreshEntitlement());
 
     expect(getAccess(app)).toBe('granted');
   });

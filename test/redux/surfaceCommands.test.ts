@@ -92,6 +92,28 @@ describe('a playback command', () => {
     ]);
   });
 
+  it('is not applied again after a failed acknowledgement', async () => {
+    const app = await startApp();
+    app.surfaceBridge.acknowledgeCommand = () =>
+      Promise.reject(new Error('acknowledgeCommand failed'));
+    await app.sendCommand({type: 'startPlayback'});
+    await app.emitAudioEvents('remoteStop');
+
+    await app.setForeground(true);
+
+    expect(app.getStatus()).toBe('idle');
+  });
+
+  it('fails after 15 s when the player never answers a start', async () => {
+    const app = await startApp();
+    app.audioPlayer.play = () => new Promise(() => {});
+
+    await app.sendCommand({type: 'startPlayback'});
+    await app.advanceTime(15_000);
+
+    expect(app.surfaceBridge.outcomes).toEqual(['failed']);
+  });
+
   it('reports a start that the phone refused', async () => {
     const app = await startApp();
     app.audioPlayer.isRefusingToPlay = true;
@@ -172,6 +194,16 @@ describe('a sleep command', () => {
     expect(app.store.getState().sleepLog).toMatchObject({
       partitions: [],
       rejectedTap: null,
+    });
+  });
+
+  it('in an unreadable queue is not overtaken by a tap in the app', async () => {
+    const app = await startApp();
+    app.surfaceBridge.readCommands = () =>
+      Promise.reject(new Error('readCommands failed'));
+
+    expect(await app.dispatch(logSleepTap('logAsleep'))).toEqual({
+      status: 'logUnreadable',
     });
   });
 

@@ -44,6 +44,12 @@ describe('with no screen and JavaScript timers frozen', () => {
     expect(app.audioPlayer.transport).toBe('stopped');
   });
 
+  it('leaves no “Fading out” on the card that iOS keeps', async () => {
+    const app = await playWithFrozenTimersFor(80_000);
+
+    expect(app.audioPlayer.card?.subtitle).toBe('Lullbeat');
+  });
+
   it('counts down on the lock-screen card', async () => {
     const app = await startApp({isPlaying: true, settings: {timerMinutes: 30}});
 

@@ -106,7 +106,6 @@ describe('import', () => {
     const app = await openLogTransfer();
     const readText = jest.fn();
     app.fileTransfer.pickFile = async () => ({
-      name: 'video.csv',
       byteCount: 30_000_000,
       readText,
     });

@@ -12,6 +12,7 @@ import {
   getSlider,
   pressButtons,
   pressControl,
+  queryButton,
   runAccessibilityAction,
 } from '../support/userActions';
 
@@ -148,6 +149,24 @@ describe('Asleep/Awake', () => {
     ).toBeOnTheScreen();
   });
 
+  it('keeps that question until an open sheet has closed', async () => {
+    const app = await renderApp({entries: [openEntry]});
+    await pressButtons('Timer, off');
+
+    await act(() => app.sendCommand({type: 'logAsleep'}));
+
+    expect(queryButton('Set wake time')).not.toBeOnTheScreen();
+  });
+
+  it('reports no error for a double tap on Undo', async () => {
+    await renderApp();
+    await pressButtons('Asleep');
+
+    await doublePressButton('Undo');
+
+    expect(screen.queryByText(/can’t be undone/)).not.toBeOnTheScreen();
+  });
+
   it('shows a failed write', async () => {
     const app = await renderApp();
     app.storage.isFull = true;
@@ -209,4 +228,13 @@ describe('the listening status', () => {
 
     expect(screen.getByText('Soothing')).toBeOnTheScreen();
   });
+});
+
+it('offers to reload unreadable settings only once the sound is off', async () => {
+  await renderApp({isPlaying: true, ...failReadOf('settings')});
+  expect(queryButton('Retry')).not.toBeOnTheScreen();
+
+  await pressButtons('Turn off');
+
+  expect(getButton('Retry')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import {RECORDED_BPM} from '../sound/sounds';
 
 /** On average a report is 15 ms old when it arrives, and the phase from the last frame is 8 ms old. */
 const REPORT_DELAY_MS = 7;
-/** A report that trails the expected position by more than this was probably held up. */
+/** A report that trails the expected position by more than this was probably delayed. */
 const LATE_REPORT_MS = 140;
 const CORRECTION_TIME_CONSTANT_MS = 250;
 /** The light runs between half and one and a half times the tempo while it catches up. */

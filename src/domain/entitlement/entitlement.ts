@@ -31,7 +31,7 @@ export function parseEntitlement(input: unknown): Entitlement {
 
 export type Access = 'granted' | 'unverified' | 'none';
 
-/** `expiresAt` plays no part: a subscription that cannot be checked has probably renewed. */
+/** `expiresAt` is ignored: a subscription that cannot be checked has probably renewed. */
 export function getAccess(
   {active, checkedAt}: Entitlement,
   nowMs: number,

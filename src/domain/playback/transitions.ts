@@ -54,18 +54,19 @@ function isPauseUnexplained(
   {pauseReason, deadlines}: PlaybackState,
   nowMs: number,
 ): boolean {
-  return (
-    pauseReason === 'outputLoss' &&
-    nowMs - (deadlines.pause! - MAX_PAUSE_MS) <= CAUSE_REPORT_DELAY_MS
-  );
+  if (pauseReason !== 'outputLoss' || deadlines.pause === undefined) {
+    return false;
+  }
+  const pausedAtMs = deadlines.pause - MAX_PAUSE_MS;
+  return nowMs - pausedAtMs <= CAUSE_REPORT_DELAY_MS;
 }
 
 /** A call that starts during a pause must not make that pause resume by itself. */
 function mergePauseReason(state: PlaybackState, {reason, nowMs}: PauseRequest) {
-  const isKept =
+  const shouldKeepReason =
     state.pauseReason === 'user' ||
     (reason === 'interruption' && !isPauseUnexplained(state, nowMs));
-  return isKept ? state.pauseReason : reason;
+  return shouldKeepReason ? state.pauseReason : reason;
 }
 
 export function applyPause(

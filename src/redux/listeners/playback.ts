@@ -16,7 +16,7 @@ export function addPlaybackListeners(startListening: StartListening) {
       selectIsAsleep,
       selectIsForeground,
     ),
-    effect: (_action, {extra}) => extra.audioOutput.synchronize(),
+    effect: (_action, {extra}) => extra.audioOutput.synchronizePlayer(),
   });
 
   // In the background, progress events and microphone frames check the deadlines instead.

@@ -60,6 +60,6 @@ export function handleAudioEvent(event: AudioEvent): AppThunk {
         break;
     }
     // A progress event changes no state, but it advances the fade and the card's countdown.
-    void audioOutput.synchronize();
+    void audioOutput.synchronizePlayer();
   };
 }

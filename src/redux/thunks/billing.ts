@@ -10,7 +10,7 @@ import {toIsoString} from '../../utils/toIsoString';
 import {setAccess} from '../slices/appSlice';
 import {setEntitlement} from '../slices/entitlementSlice';
 import type {AppThunk} from '../types';
-import {loadOrDiscardSlice} from './storage';
+import {loadOrDiscardSlice, loadSlice} from './storage';
 
 const QUERY_TIMEOUT = {milliseconds: 15 * SECOND_MS};
 /** The parent may be typing a password. */
@@ -27,32 +27,33 @@ export type BillingOutcome =
   | 'purchaseFailed'
   | 'restoreFailed';
 
-function storeAnswer(answer: StoreEntitlement): AppThunk<Promise<void>> {
+function applyEntitlement(response: StoreEntitlement): AppThunk<Promise<void>> {
   return async dispatch => {
-    // The store's answer is newer than any cache, so it may replace an unreadable one.
+    // The store's response is newer than any cache, so it may replace an unreadable one.
     await dispatch(loadOrDiscardSlice('entitlement'));
-    dispatch(setEntitlement({...answer, checkedAt: toIsoString(Date.now())}));
-    dispatch(setAccess(answer.active ? 'granted' : 'none'));
+    dispatch(setEntitlement({...response, checkedAt: toIsoString(Date.now())}));
+    dispatch(setAccess(response.active ? 'granted' : 'none'));
   };
 }
 
 /** Access is reduced only here, after the store has been asked, so an owner who is online never sees the paywall. */
 export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {billing}) => {
+    await dispatch(loadSlice('entitlement'));
     const {checkedAt} = getState().entitlement;
-    const answer = await pTimeout(
+    const response = await pTimeout(
       billing.getEntitlement(),
       QUERY_TIMEOUT,
     ).catch(() => null);
     const {entitlement} = getState();
-    if (answer === null) {
+    if (response === null) {
       dispatch(setAccess(getAccess(entitlement, Date.now())));
       return;
     }
     // A query that began before a purchase completed must not revoke that purchase.
-    const isOutdated = !answer.active && entitlement.checkedAt !== checkedAt;
+    const isOutdated = !response.active && entitlement.checkedAt !== checkedAt;
     if (!isOutdated) {
-      await dispatch(storeAnswer(answer));
+      await dispatch(applyEntitlement(response));
     }
   };
 }
@@ -65,9 +66,9 @@ export function loadProducts(): AppThunk<Promise<Product[] | null>> {
 
 function requestRestore(): AppThunk<Promise<BillingOutcome>> {
   return async (dispatch, _getState, {billing}) => {
-    const answer = await billing.restore();
-    await dispatch(storeAnswer(answer));
-    return answer.active ? 'restored' : 'nothingToRestore';
+    const response = await billing.restore();
+    await dispatch(applyEntitlement(response));
+    return response.active ? 'restored' : 'nothingToRestore';
   };
 }
 
@@ -85,7 +86,7 @@ function requestPurchase(
       return result;
     }
     await dispatch(
-      storeAnswer({active: true, product: productId, expiresAt: null}),
+      applyEntitlement({active: true, product: productId, expiresAt: null}),
     );
     return isOverMonthly ? 'purchasedOverMonthly' : 'purchased';
   };

@@ -1,6 +1,7 @@
 import {selectStatus} from '../selectors/playback';
 import {setAccess, setForeground} from '../slices/appSlice';
 import {stopPreview} from '../slices/playbackSlice';
+import {setFullScreen} from '../slices/settingsSlice';
 import type {AppThunk} from '../types';
 import {handleAudioEvent} from './audioEvents';
 import {refreshEntitlement} from './billing';
@@ -9,7 +10,7 @@ import {checkDeadlines} from './deadlines';
 import {handleHeartEvent, refreshWatchStatus} from './heart';
 import {synchronizeLog} from './sleepLog';
 import {loadSlice} from './storage';
-import {drainCommands} from './surfaceCommands';
+import {drainCommands} from './commandQueue';
 
 /** Reads what may have changed while the app was not in the foreground. */
 function refreshState(): AppThunk<Promise<void>> {
@@ -37,7 +38,6 @@ function handleForegroundChange(
     if (selectStatus(getState()) === 'idle') {
       await dispatch(loadSlice('settings'));
     }
-    await dispatch(loadSlice('entitlement'));
     await dispatch(refreshState());
   };
 }
@@ -63,7 +63,10 @@ export function launchApp(): AppThunk<Promise<void>> {
       dispatch(loadSlice('settings')),
       dispatch(loadSlice('entitlement')),
     ]);
+    // Otherwise a later start from a widget would open the app on the full-screen glow.
+    dispatch(setFullScreen(false));
     dispatch(subscribeToServices());
+    // The cache's age counts only after `refreshEntitlement` has asked the store.
     dispatch(setAccess(getState().entitlement.active ? 'granted' : 'none'));
     await dispatch(refreshState());
   };

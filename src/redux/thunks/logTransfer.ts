@@ -17,6 +17,7 @@ import {
 import type {SleepEntry, SleepInterval} from '../../domain/sleep/sleepEntry';
 import {splitIntoBatches} from '../../utils/splitIntoBatches';
 import {toIsoString} from '../../utils/toIsoString';
+import {selectIsLoaded} from '../selectors/app';
 import {selectPartitions} from '../selectors/sleepLog';
 import {appendPartitions} from '../slices/sleepLogSlice';
 import type {AppThunk} from '../types';
@@ -33,7 +34,8 @@ type ExportOutcome = 'shared' | 'empty' | 'logUnreadable' | 'shareFailed';
 
 export function exportLog(): AppThunk<Promise<ExportOutcome>> {
   return async (dispatch, getState, {fileTransfer}) => {
-    if (!(await dispatch(synchronizeLog()))) {
+    await dispatch(synchronizeLog());
+    if (!selectIsLoaded(getState(), 'sleepLog')) {
       return 'logUnreadable';
     }
     const entries = listEntries(selectPartitions(getState()));

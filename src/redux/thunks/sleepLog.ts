@@ -19,18 +19,18 @@ import {selectLatestEntry, selectPartitions} from '../selectors/sleepLog';
 import {changeEntry, clearEntries} from '../slices/sleepLogSlice';
 import type {AppThunk, RootState} from '../types';
 import {loadOrDiscardSlice, loadSlice, saveSlice} from './storage';
-import {drainCommands} from './surfaceCommands';
+import {drainCommands} from './commandQueue';
 
 export type LogUnreadable = {status: 'logUnreadable'};
 
 type LogThunk<Result> = AppThunk<Promise<Result | LogUnreadable>>;
 
-/** Loads the log and applies the queued commands, which are older than any tap in the app. */
+/** Loads the log and applies the queued commands, which are older than any tap in the app. Resolves with whether both worked. */
 export function synchronizeLog(): AppThunk<Promise<boolean>> {
   return async dispatch => {
     const isLoaded = await dispatch(loadSlice('sleepLog'));
-    await dispatch(drainCommands());
-    return isLoaded;
+    const isDrained = await dispatch(drainCommands());
+    return isLoaded && isDrained;
   };
 }
 

@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+import {SECOND_MS} from '../../constants/time';
 import {resolveSleepTap} from '../../domain/sleep/sleepTap';
 import {
   isCommandExpired,
@@ -7,21 +9,33 @@ import {
   type SleepCommand,
 } from '../../domain/surface/surfaceCommand';
 import type {QueueItem} from '../../services/surface/SurfaceBridge';
-import {selectHasAccess, selectIsLoaded} from '../selectors/app';
+import {selectHasAccess} from '../selectors/app';
 import {selectIsRunning} from '../selectors/playback';
 import {selectLatestEntry} from '../selectors/sleepLog';
-import {stopPlayback, stopPreview} from '../slices/playbackSlice';
+import {stopPlayback} from '../slices/playbackSlice';
 import {setColor, setSound, setVolume} from '../slices/settingsSlice';
 import {recordSleepCommand} from '../slices/sleepLogSlice';
 import type {AppThunk} from '../types';
-import {checkDeadlines} from './deadlines';
 import {pausePlayback, startPlayback} from './playback';
 import {saveSlice} from './storage';
 
-function applyPlaybackCommand(
+/** A player that never answers would otherwise block the queue, and with it the log. */
+const START_TIMEOUT = {milliseconds: 15 * SECOND_MS};
+
+function applyStartCommand(): AppThunk<Promise<CommandOutcome>> {
+  return async (dispatch, getState, {audioOutput}) => {
+    dispatch(startPlayback());
+    await pTimeout(audioOutput.waitForStart(), START_TIMEOUT).catch(() =>
+      dispatch(stopPlayback()),
+    );
+    return selectIsRunning(getState()) ? 'applied' : 'failed';
+  };
+}
+
+export function applyPlaybackCommand(
   command: PlaybackCommand,
 ): AppThunk<Promise<CommandOutcome>> {
-  return async (dispatch, getState, {audioOutput}) => {
+  return async (dispatch, getState) => {
     if (isCommandExpired(command, Date.now())) {
       return 'ignored';
     }
@@ -32,9 +46,7 @@ function applyPlaybackCommand(
     }
     switch (command.type) {
       case 'startPlayback':
-        dispatch(startPlayback());
-        await audioOutput.waitForStart();
-        return selectIsRunning(getState()) ? 'applied' : 'failed';
+        return dispatch(applyStartCommand());
       case 'pausePlayback':
         dispatch(pausePlayback('user'));
         return 'applied';
@@ -58,7 +70,7 @@ function applyPlaybackCommand(
 }
 
 /** Resolves with null while the result is not in storage, so that the command stays queued. */
-function applySleepCommand(
+export function applySleepCommand(
   command: SleepCommand,
   queue: QueueItem[],
 ): AppThunk<Promise<CommandOutcome | null>> {
@@ -81,41 +93,4 @@ function applySleepCommand(
     }
     return (await dispatch(saveSlice('sleepLog'))) ? outcome : null;
   };
-}
-
-/** Applies and acknowledges the queued commands in order. Sleep commands stay queued until the log is loaded. */
-export function drainCommands(): AppThunk<Promise<void>> {
-  return (
-    dispatch,
-    getState,
-    {commandMutex, snapshotPublisher, surfaceBridge},
-  ) =>
-    commandMutex.runExclusive(async () => {
-      // A command that cannot be read or acknowledged stays queued for the next drain.
-      const queue = await surfaceBridge.readCommands().catch(() => []);
-      // Read once, so that a later sleep command cannot overtake one that was left queued.
-      const isLogLoaded = selectIsLoaded(getState(), 'sleepLog');
-
-      async function applyCommand({command}: QueueItem) {
-        if (command === null) {
-          return 'ignored';
-        }
-        dispatch(checkDeadlines());
-        dispatch(stopPreview());
-        if (!isSleepCommand(command)) {
-          return dispatch(applyPlaybackCommand(command));
-        }
-        return isLogLoaded ? dispatch(applySleepCommand(command, queue)) : null;
-      }
-
-      for (const item of queue) {
-        const outcome = await applyCommand(item);
-        if (outcome !== null) {
-          await snapshotPublisher.publishNow();
-          await surfaceBridge
-            .acknowledgeCommand(item.id, outcome)
-            .catch(() => {});
-        }
-      }
-    });
 }

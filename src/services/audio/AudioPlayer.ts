@@ -14,7 +14,7 @@ export type AudioEvent =
   | {type: 'interruptionStart'}
   /** The interruption ended and the system allows the sound to resume. */
   | {type: 'interruptionEnd'}
-  /** The sound must stay paused: headphones were disconnected, or another app took the output for good. */
+  /** The sound must stay paused: headphones were disconnected, or another app took the output permanently. */
   | {type: 'outputLoss'}
   | {type: 'error'};
 

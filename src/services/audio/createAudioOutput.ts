@@ -18,7 +18,7 @@ type Options = {
 
 export type AudioOutput = {
   /** Resolves once the player matches the target. */
-  synchronize: () => Promise<void>;
+  synchronizePlayer: () => Promise<void>;
   /** Resolves once the sound has started or failed to, without waiting for its ramp. */
   waitForStart: () => Promise<void>;
 };
@@ -95,16 +95,14 @@ export function createAudioOutput(
     }
   }
 
-  function synchronize() {
+  function synchronizePlayer() {
     if (mutex.isLocked() && !isForeground()) {
       cancelDelay();
     }
     return mutex.runExclusive(async () => {
       // One time for the whole run: a fade would otherwise never let it finish.
       await applyTarget(Date.now());
-      if (playerState.transport !== 'stopped') {
-        await applyCard(getCard(Date.now()));
-      }
+      await applyCard(getCard(Date.now()));
     });
   }
 
@@ -113,7 +111,7 @@ export function createAudioOutput(
       const start = new Promise<void>(resolve => {
         reportStart = resolve;
       });
-      await Promise.race([start, synchronize()]);
+      await Promise.race([start, synchronizePlayer()]);
     }
   }
 
@@ -128,5 +126,5 @@ export function createAudioOutput(
     }
   });
 
-  return {synchronize, waitForStart};
+  return {synchronizePlayer, waitForStart};
 }

@@ -1,5 +1,4 @@
 export type PickedFile = {
-  name: string;
   /** Null when the file's provider does not report a size. */
   byteCount: number | null;
   readText: () => Promise<string>;

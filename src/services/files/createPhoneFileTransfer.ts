@@ -25,11 +25,11 @@ async function readText(uri: string): Promise<string> {
 async function pickFile(): Promise<PickedFile | null> {
   try {
     // Providers report many MIME types for CSV, so a filter would disable valid files.
-    const [{uri, name, size}] = await pick({
+    const [{uri, size}] = await pick({
       mode: 'import',
       type: types.allFiles,
     });
-    return {name: name ?? '', byteCount: size, readText: () => readText(uri)};
+    return {byteCount: size, readText: () => readText(uri)};
   } catch (error) {
     if (
       isErrorWithCode(error) &&

@@ -5,7 +5,7 @@ import type {Repository} from './KeyValueStorage';
 export type StorageEngine = Storage & {
   /** Tries to read the stored value, and resolves with whether that worked. */
   readStored: () => Promise<boolean>;
-  /** Gives up an unreadable value, so that the next write replaces it. */
+  /** Discards an unreadable value, so that the next write replaces it. */
   discardStored: () => void;
   /** Writes the latest state if it is not stored yet, and resolves with whether it is stored now. */
   writePending: () => Promise<boolean>;

@@ -29,10 +29,10 @@ beforeEach(() => {
 });
 
 describe('pickFile', () => {
-  it('returns the name and size without reading the file', async () => {
+  it('returns the size without reading the file', async () => {
     const fetchMock = mockFetch('start,end');
 
-    expect(await pickFile()).toMatchObject({name: 'sleep.csv', byteCount: 9});
+    expect(await pickFile()).toMatchObject({byteCount: 9});
     expect(fetchMock).not.toHaveBeenCalled();
   });
 

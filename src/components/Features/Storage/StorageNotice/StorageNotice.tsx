@@ -1,10 +1,11 @@
 import {LOG_UNREADABLE_MESSAGE} from '../../../../constants/messages';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
+import {selectStorageFailure} from '../../../../redux/selectors/storage';
 import {
   loadOrDiscardSlice,
   retryStorage,
 } from '../../../../redux/thunks/storage';
-import {drainCommands} from '../../../../redux/thunks/surfaceCommands';
+import {drainCommands} from '../../../../redux/thunks/commandQueue';
 import {Notice} from '../../../UI/Notice';
 import {TextButton} from '../../../UI/TextButton';
 
@@ -19,34 +20,28 @@ const MESSAGES = {
   },
 };
 
-/** Shows one storage failure. The log's comes first, since it matters more. */
 export function StorageNotice() {
   const dispatch = useAppDispatch();
-  const statuses = useAppSelector(state => state.storage);
-
-  for (const key of ['sleepLog', 'settings'] as const) {
-    const status = statuses[key];
-    if (status === 'readFailed' || status === 'writeFailed') {
-      const canReset = key === 'settings' && status === 'readFailed';
-      return (
-        <Notice isError message={MESSAGES[key][status]}>
-          {canReset && (
-            <TextButton
-              label="Reset"
-              onPress={() => void dispatch(loadOrDiscardSlice(key))}
-            />
-          )}
-          <TextButton
-            label="Retry"
-            onPress={() =>
-              void dispatch(retryStorage(key)).then(() =>
-                dispatch(drainCommands()),
-              )
-            }
-          />
-        </Notice>
-      );
-    }
+  const failure = useAppSelector(selectStorageFailure);
+  if (!failure) {
+    return null;
   }
-  return null;
+  const {key, status} = failure;
+
+  async function retryOperation() {
+    await dispatch(retryStorage(key));
+    await dispatch(drainCommands());
+  }
+
+  return (
+    <Notice isError message={MESSAGES[key][status]}>
+      {key === 'settings' && status === 'readFailed' && (
+        <TextButton
+          label="Reset"
+          onPress={() => void dispatch(loadOrDiscardSlice(key))}
+        />
+      )}
+      <TextButton label="Retry" onPress={() => void retryOperation()} />
+    </Notice>
+  );
 }
