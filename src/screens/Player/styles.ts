@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   lightArea: {flexGrow: 1, justifyContent: 'center'},
   lightOverlay: {
     alignItems: 'flex-end',
-    bottom: 0,
+    bottom: spacing.xs,
     justifyContent: 'space-between',
     left: spacing.l,
     paddingTop: spacing.s,
