@@ -1,10 +1,7 @@
+import {createScorer, MIN_CRY_SCORE} from './classifier';
+import {createFeatureExtractor} from './featureExtractor';
+import fittedClassifier from './fittedClassifier.json';
 import {FRAME_LENGTH} from './frame';
-import {createNoiseFloor} from './noiseFloor';
-import {trackPitch} from './pitchTrack';
-import {createSpectrogram} from './spectrogram';
-
-const MIN_SALIENCE = 3;
-const MIN_CRY_HOP_COUNT = 20;
 
 export type CryAnalyzer = {
   /** Takes consecutive frames of `FRAME_LENGTH` samples in [-1, 1]; returns whether a baby is crying. */
@@ -12,25 +9,21 @@ export type CryAnalyzer = {
 };
 
 export function createCryAnalyzer(): CryAnalyzer {
-  const {computeSpectra} = createSpectrogram();
-  const {whitenSpectra} = createNoiseFloor();
-  let recentResults: boolean[] = [];
-  return {
-    processFrame: samples => {
-      if (samples.length !== FRAME_LENGTH) {
-        throw new RangeError(
-          `samples.length must be ${FRAME_LENGTH}, got ${samples.length}`,
-        );
-      }
-      const cryHops = trackPitch(whitenSpectra(computeSpectra(samples))).filter(
-        ({pitchHz, salience}) =>
-          salience >= MIN_SALIENCE && pitchHz >= 300 && pitchHz <= 600,
+  const {extractFeatures} = createFeatureExtractor();
+  const {scoreFrame} = createScorer(fittedClassifier);
+
+  function processFrame(samples: Float32Array): boolean {
+    if (samples.length !== FRAME_LENGTH) {
+      throw new RangeError(
+        `samples.length must be ${FRAME_LENGTH}, got ${samples.length}`,
       );
-      recentResults = [
-        ...recentResults.slice(-2),
-        cryHops.length >= MIN_CRY_HOP_COUNT,
-      ];
-      return recentResults.filter(Boolean).length >= 2;
-    },
-  };
+    }
+    // One NaN would stay in the noise floor for several frames.
+    if (!samples.every(Number.isFinite)) {
+      return false;
+    }
+    return scoreFrame(extractFeatures(samples)) >= MIN_CRY_SCORE;
+  }
+
+  return {processFrame};
 }

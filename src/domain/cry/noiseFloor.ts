@@ -1,4 +1,5 @@
-import {BIN_COUNT, type Spectrum} from './spectrogram';
+import type {Spectrum} from './spectrogram';
+import {getQuantile} from './statistics';
 
 const HISTORY_FRAME_COUNT = 8;
 /** A voice raises only the bins of its harmonics, so this quantile follows the noise. */
@@ -15,10 +16,10 @@ export type WhitenedSpectrum = {
 };
 
 function averageSpectra(spectra: Spectrum[]): Spectrum {
-  const sums = new Float64Array(BIN_COUNT);
-  for (const spectrum of spectra) {
-    for (let bin = 0; bin < BIN_COUNT; bin++) {
-      sums[bin]! += spectrum[bin]!;
+  const sums = spectra[0]!.slice();
+  for (const powers of spectra.slice(1)) {
+    for (let bin = 0; bin < powers.length; bin++) {
+      sums[bin]! += powers[bin]!;
     }
   }
   return sums.map(sum => sum / spectra.length);
@@ -26,15 +27,15 @@ function averageSpectra(spectra: Spectrum[]): Spectrum {
 
 /** The floor is rescaled for each hop, so that it follows pulsed sounds such as shushing. */
 function whitenSpectrum(powers: Spectrum, floor: Spectrum): WhitenedSpectrum {
-  const floorRatios = powers.map((power, bin) => power / floor[bin]!);
-  const sortedRatios = floorRatios.slice().sort();
-  const noiseGain =
-    sortedRatios[Math.floor(GAIN_QUANTILE * BIN_COUNT)]! / UNIT_NOISE_QUANTILE;
-  return {
-    powers,
-    ratios: floorRatios.map(ratio => ratio / noiseGain),
-    noiseGain,
-  };
+  const ratios = powers.slice();
+  for (let bin = 0; bin < ratios.length; bin++) {
+    ratios[bin]! /= floor[bin]!;
+  }
+  const noiseGain = getQuantile(ratios, GAIN_QUANTILE) / UNIT_NOISE_QUANTILE;
+  for (let bin = 0; bin < ratios.length; bin++) {
+    ratios[bin]! /= noiseGain;
+  }
+  return {powers, ratios, noiseGain};
 }
 
 /** Divides out the app's own sound: each bin's lowest frame mean in the recent frames. */
@@ -45,8 +46,8 @@ export function createNoiseFloor() {
     frameMeans = [...frameMeans, averageSpectra(spectra)].slice(
       -HISTORY_FRAME_COUNT,
     );
-    const floor = Float64Array.from({length: BIN_COUNT}, (_, bin) =>
-      Math.min(...frameMeans.map(mean => mean[bin]!)),
+    const floor = frameMeans.reduce((minima, means) =>
+      minima.map((minimum, bin) => Math.min(minimum, means[bin]!)),
     );
     return spectra.map(powers => whitenSpectrum(powers, floor));
   }

@@ -1,34 +1,35 @@
-import {CANDIDATE_PITCHES_HZ, computeSaliences} from './harmonicComb';
-import type {WhitenedSpectrum} from './noiseFloor';
+import {COMBS, computeSaliences, type Comb} from './harmonicComb';
+import type {Spectrum} from './spectrogram';
 
-const CANDIDATE_COUNT = CANDIDATE_PITCHES_HZ.length;
-/** The salience that a path pays for each candidate it moves by between two hops. */
-const STEP_COST = 0.2;
+/** The salience that a path loses for each candidate it moves by between two hops. */
+const STEP_COST = 0.12;
 /** The cap on that cost, so that a new sound can start at any pitch. */
-const JUMP_COST = 3;
+const JUMP_COST = 2.5;
+const CANDIDATE_INDEXES = COMBS.map((_, index) => index);
 
-export type PitchEstimate = {pitchHz: number; salience: number};
+export type PitchEstimate = {comb: Comb; salience: number};
 
 /** For each candidate, finds the best candidate to come from and the score after that move. */
-function findBestTransitions(pathScores: Float64Array) {
+function findBestTransitions(pathScores: number[]) {
   const bestScore = Math.max(...pathScores);
   const bestIndex = pathScores.indexOf(bestScore);
-  const scores = new Float64Array(CANDIDATE_COUNT).fill(bestScore - JUMP_COST);
-  const origins = new Uint8Array(CANDIDATE_COUNT).fill(bestIndex);
-  for (let index = 0; index < CANDIDATE_COUNT; index++) {
-    if (pathScores[index]! > scores[index]!) {
-      scores[index] = pathScores[index]!;
-      origins[index] = index;
+  const jumpScore = bestScore - JUMP_COST;
+  const scores = pathScores.slice();
+  const origins = CANDIDATE_INDEXES.slice();
+  for (let index = 0; index < scores.length; index++) {
+    if (jumpScore > scores[index]!) {
+      scores[index] = jumpScore;
+      origins[index] = bestIndex;
     }
   }
   // The cost is linear in the distance, so one sweep in each direction covers every move.
-  for (let index = 1; index < CANDIDATE_COUNT; index++) {
+  for (let index = 1; index < scores.length; index++) {
     if (scores[index - 1]! - STEP_COST > scores[index]!) {
       scores[index] = scores[index - 1]! - STEP_COST;
       origins[index] = origins[index - 1]!;
     }
   }
-  for (let index = CANDIDATE_COUNT - 2; index >= 0; index--) {
+  for (let index = scores.length - 2; index >= 0; index--) {
     if (scores[index + 1]! - STEP_COST > scores[index]!) {
       scores[index] = scores[index + 1]! - STEP_COST;
       origins[index] = origins[index + 1]!;
@@ -37,23 +38,22 @@ function findBestTransitions(pathScores: Float64Array) {
   return {scores, origins};
 }
 
-/** Returns the most salient smooth pitch path through a frame (the Viterbi algorithm). */
-export function trackPitch(spectra: WhitenedSpectrum[]): PitchEstimate[] {
-  let pathScores = new Float64Array(CANDIDATE_COUNT);
-  const steps = spectra.map(({ratios}) => {
+/** Returns the most salient smooth pitch path through whitened spectra (the Viterbi algorithm). */
+export function trackPitch(spectra: Spectrum[]): PitchEstimate[] {
+  const pathScores = COMBS.map(() => 0);
+  const steps = spectra.map(ratios => {
     const saliences = computeSaliences(ratios);
     const {scores, origins} = findBestTransitions(pathScores);
-    pathScores = scores.map((score, index) => score + saliences[index]!);
+    for (let index = 0; index < scores.length; index++) {
+      pathScores[index] = scores[index]! + saliences[index]!;
+    }
     return {saliences, origins};
   });
 
   const track: PitchEstimate[] = [];
   let index = pathScores.indexOf(Math.max(...pathScores));
   for (const {saliences, origins} of steps.reverse()) {
-    track.unshift({
-      pitchHz: CANDIDATE_PITCHES_HZ[index]!,
-      salience: saliences[index]!,
-    });
+    track.unshift({comb: COMBS[index]!, salience: saliences[index]!});
     index = origins[index]!;
   }
   return track;

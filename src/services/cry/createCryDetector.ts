@@ -26,14 +26,16 @@ const PermissionErrorSchema = object({code: literal('permission_denied')});
 
 export function createCryDetector(microphone: Microphone): CryDetector {
   const {subscribe, emit} = createEmitter<CryEvent>();
-  /** Null while analysis is disabled. */
+  let isAnalysisEnabled = false;
+  /** Discarded at every gap in the input, so that frames before a gap never count after it. */
   let analyzer: CryAnalyzer | null = null;
 
   function handleFrame({pcmBase64}: MicrophoneFrame): void {
     emit({type: 'frame'});
-    if (!analyzer) {
+    if (!isAnalysisEnabled) {
       return;
     }
+    analyzer ??= createCryAnalyzer();
     const samples = decodePcm(pcmBase64);
     if (samples.length === FRAME_LENGTH && analyzer.processFrame(samples)) {
       emit({type: 'cry'});
@@ -41,9 +43,10 @@ export function createCryDetector(microphone: Microphone): CryDetector {
   }
 
   microphone.onFrame(handleFrame);
-  microphone.onCaptureStateChange(({isCapturing}) =>
-    emit({type: 'captureStateChange', isCapturing}),
-  );
+  microphone.onCaptureStateChange(({isCapturing}) => {
+    analyzer = null;
+    emit({type: 'captureStateChange', isCapturing});
+  });
 
   return {
     requestPermission: () => microphone.requestPermission(),
@@ -57,9 +60,15 @@ export function createCryDetector(microphone: Microphone): CryDetector {
           : 'unavailable';
       }
     },
-    stopDetection: () => microphone.stopCapture(),
+    stopDetection: () => {
+      analyzer = null;
+      return microphone.stopCapture();
+    },
     setAnalysisEnabled: isEnabled => {
-      analyzer = isEnabled ? (analyzer ?? createCryAnalyzer()) : null;
+      isAnalysisEnabled = isEnabled;
+      if (!isEnabled) {
+        analyzer = null;
+      }
     },
     subscribe,
   };

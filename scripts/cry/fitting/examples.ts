@@ -1,0 +1,99 @@
+import type {NegativeClass} from '../../../src/domain/cry/classifier';
+import type {Features} from '../../../src/domain/cry/features';
+import {createRandom} from '../../sounds/dsp/random';
+import type {Clip} from '../protocol/clips';
+import {generateSwitchingFrames} from '../protocol/streams';
+import {
+  createTrialFrames,
+  extractFrameFeatures,
+  listConditions,
+  normalizeClip,
+} from '../protocol/trials';
+import {augmentClip} from './augmentClip';
+import {
+  synthesizeBeeps,
+  synthesizeMelody,
+  synthesizeSiren,
+} from './syntheticClips';
+
+const SWITCHING_SECONDS = 3600;
+
+type Label = 'cry' | NegativeClass;
+
+/** A frame in which the cry rule holds. `author` is null for a synthetic sound. */
+export type Example = {label: Label; author: string | null; features: Features};
+
+const TONAL_CATEGORIES = [
+  'car_horn',
+  'church_bells',
+  'clock_alarm',
+  'music',
+  'siren',
+  'vacuum_cleaner',
+  'washing_machine',
+  'wind',
+];
+
+const SYNTHETIC_SOUNDS = [
+  {label: 'singing', synthesize: synthesizeMelody, roundCount: 20},
+  {label: 'tonal', synthesize: synthesizeSiren, roundCount: 10},
+  {label: 'tonal', synthesize: synthesizeBeeps, roundCount: 5},
+] as const;
+
+function getLabel({isCry, category}: Clip): Label {
+  if (isCry) {
+    return 'cry';
+  }
+  if (category === 'singing') {
+    return 'singing';
+  }
+  return TONAL_CATEGORIES.includes(category) ? 'tonal' : 'household';
+}
+
+function collectExamples(
+  frames: Iterable<Float32Array>,
+  label: Label,
+  author: string | null,
+): Example[] {
+  return extractFrameFeatures(frames)
+    .filter(features => features !== null)
+    .map(features => ({label, author, features}));
+}
+
+/** Plays a new variation of each recording in each of its conditions. */
+function createRecordedExamples(clips: Clip[]): Example[] {
+  const random = createRandom('recorded examples');
+  return clips.flatMap((clip, clipIndex) =>
+    listConditions(clipIndex).flatMap(condition => {
+      const {samples} = normalizeClip(augmentClip(clip, random));
+      const frames = createTrialFrames(samples, condition, random);
+      return collectExamples(frames, getLabel(clip), clip.author);
+    }),
+  );
+}
+
+/** The recordings have few singers and sirens. A round is one new sound in each of 13 conditions. */
+function createSyntheticExamples(): Example[] {
+  const random = createRandom('synthetic examples');
+  return SYNTHETIC_SOUNDS.flatMap(({label, synthesize, roundCount}) =>
+    Array.from({length: roundCount}, (_, index) => listConditions(index))
+      .flat()
+      .flatMap(condition => {
+        const {samples} = normalizeClip(synthesize(random));
+        const frames = createTrialFrames(samples, condition, random);
+        return collectExamples(frames, label, null);
+      }),
+  );
+}
+
+export function createExamples(clips: Clip[]): Example[] {
+  const switchingFrames = generateSwitchingFrames(
+    SWITCHING_SECONDS,
+    createRandom('switching examples'),
+  );
+  return [
+    ...createRecordedExamples(clips),
+    ...createSyntheticExamples(),
+    ...collectExamples(switchingFrames, 'tonal', null),
+  ];
+}
