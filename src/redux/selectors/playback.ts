@@ -1,4 +1,4 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {getNextDeadlineMs} from '../../domain/playback/deadlines';
 import type {Fade} from '../../domain/playback/fade';
 import {isRunning, type Output} from '../../domain/playback/playbackState';
@@ -35,6 +35,8 @@ export const selectFade = createSelector(
   (state: RootState) => state.playback.fadeDurationMs,
   (endsAtMs, durationMs): Fade | null =>
     endsAtMs === undefined ? null : {endsAtMs, durationMs},
+  // The default cache would keep every deadline that it has seen.
+  {memoize: lruMemoize},
 );
 
 const selectPlaybackDeadlineMs = createSelector(
