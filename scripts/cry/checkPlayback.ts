@@ -1,62 +1,49 @@
-import {createScorer, MIN_CRY_SCORE} from '../../src/domain/cry/classifier';
-import fittedClassifier from '../../src/domain/cry/fittedClassifier.json';
-import {SOUNDS} from '../../src/domain/sound/sounds';
-import {createRandom} from '../sounds/dsp/random';
-import {readLoops, type Loop} from './playback/loops';
-import {
-  changeSound,
-  changeVolume,
-  endSoothing,
-  playOneHour,
-} from './playback/scenarios';
-import {extractFrameFeatures, pickItem} from './protocol/trials';
+import {execFile} from 'node:child_process';
+import {join} from 'node:path';
+import {promisify} from 'node:util';
+import {MIN_CRY_SCORE} from '../../src/domain/cry/classifier';
+import type {CaseResult} from './playback/scoreShard';
 import {reportCheck} from './reportCheck';
 
-/** Reports scores instead of triggers, to show the margin to the threshold. */
-function checkScenario<Loops extends Loop[]>(
-  title: string,
-  cases: Loops[],
-  createFrames: (...loops: Loops) => Iterable<Float32Array>,
-): void {
-  const maxScores = cases.map(loops => {
-    const {scoreFrame} = createScorer(fittedClassifier);
-    return Math.max(
-      ...extractFrameFeatures(createFrames(...loops)).map(scoreFrame),
-    );
-  });
-  const triggerCount = maxScores.filter(score => score >= MIN_CRY_SCORE).length;
-  const maxScore = Math.max(...maxScores);
-  const worstCase = cases[maxScores.indexOf(maxScore)]!.map(
-    ({name}) => name,
-  ).join(' then ');
+/** The cases hold 36 h of audio, so they are split between processes. */
+const SHARD_COUNT = 2;
+
+const execFileAsync = promisify(execFile);
+
+async function runShard(shardIndex: number): Promise<CaseResult[]> {
+  const path = join(__dirname, 'playback', 'scoreShard.ts');
+  const args = [
+    '--require',
+    'tsx/cjs',
+    path,
+    `${shardIndex}`,
+    `${SHARD_COUNT}`,
+  ];
+  const {stdout} = await execFileAsync(process.execPath, args);
+  return JSON.parse(stdout) as CaseResult[];
+}
+
+function reportScenario(scenario: string, allResults: CaseResult[]): void {
+  const results = allResults
+    .filter(result => result.scenario === scenario)
+    .sort((left, right) => right.maxScore - left.maxScore);
+  const triggers = results.filter(({maxScore}) => maxScore >= MIN_CRY_SCORE);
+  const {name, maxScore} = results[0]!;
   reportCheck(
-    triggerCount === 0,
-    `${title}: ${triggerCount} of ${cases.length} cases trigger. ` +
-      `Highest score ${maxScore.toFixed(2)} (threshold ${MIN_CRY_SCORE}): ${worstCase}`,
+    triggers.length === 0,
+    `${scenario}: ${triggers.length} of ${results.length} cases trigger. ` +
+      `Highest score ${maxScore.toFixed(2)} (threshold ${MIN_CRY_SCORE}): ${name}`,
   );
 }
 
-/** Returns every ordered pair of sounds, with each heartbeat at a random tempo. */
-function listPairs(loopsBySound: Loop[][]): [Loop, Loop][] {
-  const random = createRandom('tempos');
-  return loopsBySound.flatMap(firstLoops =>
-    loopsBySound
-      .filter(secondLoops => secondLoops !== firstLoops)
-      .map((secondLoops): [Loop, Loop] => [
-        pickItem(firstLoops, random),
-        pickItem(secondLoops, random),
-      ]),
+async function checkPlayback(): Promise<void> {
+  const shards = Array.from({length: SHARD_COUNT}, (_, index) =>
+    runShard(index),
   );
+  const results = (await Promise.all(shards)).flat();
+  for (const scenario of new Set(results.map(result => result.scenario))) {
+    reportScenario(scenario, results);
+  }
 }
 
-function checkPlayback(): void {
-  const loopsBySound = SOUNDS.map(readLoops);
-  const singles = loopsBySound.flat().map((loop): [Loop] => [loop]);
-  const pairs = listPairs(loopsBySound);
-  checkScenario('Change of sound', pairs, changeSound);
-  checkScenario('End of soothing', pairs, endSoothing);
-  checkScenario('Change of volume', singles, changeVolume);
-  checkScenario('One hour', singles, playOneHour);
-}
-
-checkPlayback();
+void checkPlayback();

@@ -1,4 +1,5 @@
 import {FRAME_LENGTH, SAMPLE_RATE_HZ} from '../../src/domain/cry/frame';
+import {sumValues} from '../../src/utils/sumValues';
 
 const LEAD_IN_SECONDS = 3;
 const VOICE_SECONDS = 5;
@@ -8,6 +9,12 @@ const VOICE_AMPLITUDE = 0.03;
 const HARMONIC_GAINS = [0.4, 0.8, 1, 0.6, 0.3, 0.3, 0.2];
 const WAIL_SECONDS = 0.95;
 const BREATH_SECONDS = 0.3;
+/** With these two rates, this depth gives about the median pitch jitter of recorded cries. */
+const JITTER_RATIO = 0.008;
+const JITTER_RATES_HZ = [11, 17];
+
+// Globals are slow to look up in Jest's sandbox.
+const {PI, sin, sqrt} = Math;
 
 /** The pitch and gain of a voice at `seconds` after it starts. */
 export type Contour = (seconds: number) => {pitchHz: number; gain: number};
@@ -37,8 +44,13 @@ function createNoise(): () => number {
 export function createCryContour(pitchHz: number): Contour {
   return seconds => {
     const progress = (seconds % (WAIL_SECONDS + BREATH_SECONDS)) / WAIL_SECONDS;
-    const arch = progress < 1 ? Math.sin(Math.PI * progress) : 0;
-    return {pitchHz: pitchHz * (0.88 + 0.2 * arch), gain: Math.sqrt(arch)};
+    const arch = progress < 1 ? sin(PI * progress) : 0;
+    const jitter = sumValues(
+      JITTER_RATES_HZ.map(
+        rateHz => JITTER_RATIO * sin(2 * PI * rateHz * seconds),
+      ),
+    );
+    return {pitchHz: pitchHz * (0.88 + 0.2 * arch + jitter), gain: sqrt(arch)};
   };
 }
 
@@ -47,8 +59,6 @@ export function synthesizeVoiceFrames(
   contour: Contour,
   noiseAmplitude = ROOM_NOISE_AMPLITUDE,
 ): Float32Array[] {
-  // Globals are slow to look up in Jest's sandbox.
-  const {PI, sin} = Math;
   const getNoise = createNoise();
   let phase = 0;
 

@@ -1,13 +1,17 @@
 import type {NegativeClass} from '../../../src/domain/cry/classifier';
 import type {Features} from '../../../src/domain/cry/features';
+import {SOUNDS} from '../../../src/domain/sound/sounds';
 import {createRandom} from '../../sounds/dsp/random';
+import {readLoops} from '../playback/loops';
+import {changeSound, changeVolume} from '../playback/scenarios';
 import type {Clip} from '../protocol/clips';
-import {generateSwitchingFrames} from '../protocol/streams';
+import {MASKERS} from '../protocol/maskers';
 import {
   createTrialFrames,
   extractFrameFeatures,
   listConditions,
   normalizeClip,
+  pickItem,
 } from '../protocol/trials';
 import {augmentClip} from './augmentClip';
 import {
@@ -16,7 +20,7 @@ import {
   synthesizeSiren,
 } from './syntheticClips';
 
-const SWITCHING_SECONDS = 3600;
+const SOUND_CHANGES_PER_LOOP = 8;
 
 type Label = 'cry' | NegativeClass;
 
@@ -86,14 +90,27 @@ function createSyntheticExamples(): Example[] {
   );
 }
 
+/** Changes of sound and volume are the hardest playback, because the noise floor lags them. */
+function createPlaybackExamples(): Example[] {
+  const random = createRandom('playback examples');
+  const loops = [
+    ...SOUNDS.flatMap(readLoops),
+    ...MASKERS.flat().map(samples => ({name: 'masker', samples})),
+  ];
+  return loops.flatMap(loop => {
+    const soundChanges = Array.from({length: SOUND_CHANGES_PER_LOOP}, () =>
+      changeSound(pickItem(loops, random), loop, random),
+    );
+    return [changeVolume(loop, random), ...soundChanges].flatMap(frames =>
+      collectExamples(frames, 'playback', null),
+    );
+  });
+}
+
 export function createExamples(clips: Clip[]): Example[] {
-  const switchingFrames = generateSwitchingFrames(
-    SWITCHING_SECONDS,
-    createRandom('switching examples'),
-  );
   return [
     ...createRecordedExamples(clips),
     ...createSyntheticExamples(),
-    ...collectExamples(switchingFrames, 'tonal', null),
+    ...createPlaybackExamples(),
   ];
 }

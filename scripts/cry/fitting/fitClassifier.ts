@@ -7,6 +7,9 @@ import type {Features} from '../../../src/domain/cry/features';
 import type {Example} from './examples';
 import {fitLogisticRegression} from './logisticRegression';
 
+/** Playback lasts all night, so an error on it matters more than one on a passing sound. */
+const PLAYBACK_COST = 20;
+
 function roundWeight(weight: number): number {
   return Number(weight.toFixed(3));
 }
@@ -21,6 +24,7 @@ function fitModel(
       .map(({label, features}) => ({
         values: Object.values(features),
         isPositive: label === 'cry',
+        cost: label === 'playback' ? PLAYBACK_COST : 1,
       })),
   );
   const entries = Object.keys(examples[0]!.features).map((name, index) => [
@@ -38,5 +42,6 @@ export function fitClassifier(examples: Example[]): Classifier {
     singing: fitModel(examples, 'singing'),
     tonal: fitModel(examples, 'tonal'),
     household: fitModel(examples, 'household'),
+    playback: fitModel(examples, 'playback'),
   };
 }

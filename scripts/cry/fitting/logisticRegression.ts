@@ -6,7 +6,12 @@ import {
 const ITERATION_COUNT = 12;
 const L2_PENALTY = 10;
 
-export type Observation = {values: number[]; isPositive: boolean};
+export type Observation = {
+  values: number[];
+  isPositive: boolean;
+  /** How many times the observation counts in the loss. */
+  cost: number;
+};
 
 function getDotProduct(left: number[], right: number[]): number {
   return left.reduce((sum, value, index) => sum + value * right[index]!, 0);
@@ -38,12 +43,12 @@ function computeNewtonStep(
   const hessian = weights.map((_, index) =>
     weights.map(() => 0).with(index, L2_PENALTY),
   );
-  for (const {values, isPositive} of observations) {
+  for (const {values, isPositive, cost} of observations) {
     const probability = 1 / (1 + Math.exp(-getDotProduct(weights, values)));
-    const variance = probability * (1 - probability);
-    addScaled(gradient, values, probability - Number(isPositive));
+    const curvature = cost * probability * (1 - probability);
+    addScaled(gradient, values, cost * (probability - Number(isPositive)));
     hessian.forEach((row, index) =>
-      addScaled(row, values, variance * values[index]!),
+      addScaled(row, values, curvature * values[index]!),
     );
   }
   return solveLinearSystem(hessian, gradient);
@@ -56,7 +61,7 @@ export function fitLogisticRegression(observations: Observation[]) {
   );
   const means = columns.map(getMean);
   const deviations = columns.map(getStandardDeviation);
-  const standardized = observations.map(({values, isPositive}) => ({
+  const standardized = observations.map(({values, isPositive, cost}) => ({
     values: [
       1,
       ...values.map(
@@ -64,6 +69,7 @@ export function fitLogisticRegression(observations: Observation[]) {
       ),
     ],
     isPositive,
+    cost,
   }));
 
   const solution = [0, ...means.map(() => 0)];

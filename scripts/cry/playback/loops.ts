@@ -7,7 +7,7 @@ import {scaleToUnitRms} from '../protocol/samples';
 
 const HEARTBEAT_BPMS = [50, 75, 90];
 
-/** A bundled sound as a phone's speaker plays it, with an RMS of 1. */
+/** A sound as a phone's speaker plays it, with an RMS of 1. */
 export type Loop = {name: string; samples: Float32Array};
 
 /** `atempo` keeps the pitch, as the players on both platforms do. */

@@ -1,6 +1,6 @@
 import {SAMPLE_RATE_HZ} from '../../../src/domain/cry/frame';
 import {sumValues} from '../../../src/utils/sumValues';
-import {createRandom} from '../../sounds/dsp/random';
+import type {Random} from '../../sounds/dsp/random';
 import {toGain} from '../../sounds/dsp/signal';
 import {
   addLoopAtLevel,
@@ -18,9 +18,7 @@ const VOLUME_CHANGE_COUNT = 20;
 const SETTLING_SECONDS = 12;
 const MAX_LOADING_SECONDS = 0.5;
 
-const random = createRandom('playback');
-
-function drawLevelDbfs(): number {
+function drawLevelDbfs(random: Random): number {
   return random(MIN_LEVEL_DBFS, MAX_LEVEL_DBFS);
 }
 
@@ -28,6 +26,7 @@ function playLoop(
   loop: Loop,
   seconds: number,
   levelDbfs: number,
+  random: Random,
 ): Float32Array {
   return addLoopAtLevel(
     createSilence(seconds),
@@ -38,7 +37,7 @@ function playLoop(
 }
 
 /** Returns the frames that the microphone delivers while `parts` play in order. */
-function captureParts(...parts: Float32Array[]): Float32Array[] {
+function captureParts(parts: Float32Array[], random: Random): Float32Array[] {
   const samples = new Float32Array(sumValues(parts.map(({length}) => length)));
   let startIndex = 0;
   for (const part of parts) {
@@ -49,42 +48,49 @@ function captureParts(...parts: Float32Array[]): Float32Array[] {
 }
 
 /** Each minute has a new level and position in the loop, so that no frame repeats. */
-export function* playOneHour(loop: Loop) {
+export function* playOneHour(loop: Loop, random: Random) {
   for (let minute = 0; minute < 60; minute++) {
-    yield* captureParts(playLoop(loop, 60, drawLevelDbfs()));
+    const samples = playLoop(loop, 60, drawLevelDbfs(random), random);
+    yield* captureParts([samples], random);
   }
 }
 
 /** Starts muted, then moves between levels in ramps of 10 ms to 10 s. */
-export function* changeVolume(loop: Loop) {
+export function* changeVolume(loop: Loop, random: Random) {
   let startGain = 0;
   for (let change = 0; change < VOLUME_CHANGE_COUNT; change++) {
-    const endGain = toGain(drawLevelDbfs());
+    const endGain = toGain(drawLevelDbfs(random));
     const rampLength = SAMPLE_RATE_HZ * 10 ** random(-2, 1);
     const getGain = (index: number) =>
       startGain + (endGain - startGain) * Math.min(1, index / rampLength);
-    const samples = playLoop(loop, SETTLING_SECONDS, 0);
-    yield* captureParts(
-      samples.map((sample, index) => sample * getGain(index)),
+    const samples = playLoop(loop, SETTLING_SECONDS, 0, random).map(
+      (sample, index) => sample * getGain(index),
     );
+    yield* captureParts([samples], random);
     startGain = endGain;
   }
 }
 
-function playInSequence(first: Loop, firstSeconds: number, second: Loop) {
-  const levelDbfs = drawLevelDbfs();
-  return captureParts(
-    playLoop(first, firstSeconds, levelDbfs),
+function playInSequence(
+  first: Loop,
+  firstSeconds: number,
+  second: Loop,
+  random: Random,
+) {
+  const levelDbfs = drawLevelDbfs(random);
+  const parts = [
+    playLoop(first, firstSeconds, levelDbfs, random),
     createSilence(random(0, MAX_LOADING_SECONDS)),
-    playLoop(second, SETTLING_SECONDS, levelDbfs),
-  );
+    playLoop(second, SETTLING_SECONDS, levelDbfs, random),
+  ];
+  return captureParts(parts, random);
 }
 
-export function changeSound(previous: Loop, next: Loop): Float32Array[] {
-  return playInSequence(previous, random(2, 10), next);
+export function changeSound(previous: Loop, next: Loop, random: Random) {
+  return playInSequence(previous, random(2, 10), next, random);
 }
 
 /** Analysis restarts when soothing ends, so only its first frame holds the preset's sound. */
-export function endSoothing(preset: Loop, restored: Loop): Float32Array[] {
-  return playInSequence(preset, random(0, 1), restored);
+export function endSoothing(preset: Loop, restored: Loop, random: Random) {
+  return playInSequence(preset, random(0, 1), restored, random);
 }

@@ -1,11 +1,11 @@
 import {sumValues} from '../../utils/sumValues';
 import type {FeatureName, Features} from './features';
 
-/** The one threshold that trades recall against false triggers. See docs/cry-detection.md. */
-export const MIN_CRY_SCORE = 0.9;
+/** The one threshold that trades recall against false triggers. It must be above 0. */
+export const MIN_CRY_SCORE = 0.8;
 
-/** A cry lies between these classes in most features, so no single linear model separates it from all three. */
-export type NegativeClass = 'singing' | 'tonal' | 'household';
+/** A cry lies between these classes in most features, so no single linear model separates it from all of them. */
+export type NegativeClass = 'singing' | 'tonal' | 'household' | 'playback';
 
 /** A logistic regression of cries against one negative class. */
 export type LinearModel = {bias: number; weights: Features};
