@@ -18,6 +18,7 @@ import {
   synthesizeBeeps,
   synthesizeMelody,
   synthesizeSiren,
+  synthesizeWails,
 } from './syntheticClips';
 
 const SOUND_CHANGES_PER_LOOP = 8;
@@ -42,6 +43,7 @@ const SYNTHETIC_SOUNDS = [
   {label: 'singing', synthesize: synthesizeMelody, roundCount: 20},
   {label: 'tonal', synthesize: synthesizeSiren, roundCount: 10},
   {label: 'tonal', synthesize: synthesizeBeeps, roundCount: 5},
+  {label: 'cry', synthesize: synthesizeWails, roundCount: 5},
 ] as const;
 
 function getLabel({isCry, category}: Clip): Label {

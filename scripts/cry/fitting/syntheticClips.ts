@@ -104,3 +104,21 @@ export function synthesizeBeeps(random: Random): Float32Array {
     random,
   );
 }
+
+/** Wails that rise and fall between breaths. Without them, every clean sound would be a negative. */
+export function synthesizeWails(random: Random): Float32Array {
+  const startPitchHz = random(340, 450);
+  const riseSemitones = random(2, 5);
+  const wailSeconds = random(0.6, 1.4);
+  const periodSeconds = wailSeconds + random(0.2, 0.5);
+  const getPitchErrorSemitones = createUnsteadiness(random(0, 0.2), random);
+  return synthesizeTone(seconds => {
+    const progress = Math.min(1, (seconds % periodSeconds) / wailSeconds);
+    const arch = Math.sin(Math.PI * progress);
+    const semitones = riseSemitones * arch + getPitchErrorSemitones(seconds);
+    return {
+      pitchHz: startPitchHz * 2 ** (semitones / 12),
+      gain: Math.sqrt(arch),
+    };
+  }, random);
+}
