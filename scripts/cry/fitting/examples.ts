@@ -21,11 +21,12 @@ import {
   synthesizeWails,
 } from './syntheticClips';
 
+const VOLUME_RUNS_PER_BUNDLED_LOOP = 4;
 const SOUND_CHANGES_PER_LOOP = 8;
 
 type Label = 'cry' | NegativeClass;
 
-/** A frame in which the cry rule holds. `author` is null for a synthetic sound. */
+/** A candidate frame. `author` is null for a synthetic sound. */
 export type Example = {label: Label; author: string | null; features: Features};
 
 const TONAL_CATEGORIES = [
@@ -95,18 +96,34 @@ function createSyntheticExamples(): Example[] {
 /** Changes of sound and volume are the hardest playback, because the noise floor lags them. */
 function createPlaybackExamples(): Example[] {
   const random = createRandom('playback examples');
-  const loops = [
-    ...SOUNDS.flatMap(readLoops),
-    ...MASKERS.flat().map(samples => ({name: 'masker', samples})),
+  const bundledLoops = SOUNDS.flatMap(readLoops);
+  const maskerLoops = MASKERS.flat().map(samples => ({
+    name: 'masker',
+    samples,
+  }));
+  const loops = [...bundledLoops, ...maskerLoops];
+  const repeatScenario = (
+    runCount: number,
+    createFrames: () => Iterable<Float32Array>,
+  ) =>
+    Array.from({length: runCount}, () =>
+      collectExamples(createFrames(), 'playback', null),
+    ).flat();
+  return [
+    ...bundledLoops.flatMap(loop =>
+      repeatScenario(VOLUME_RUNS_PER_BUNDLED_LOOP, () =>
+        changeVolume(loop, random),
+      ),
+    ),
+    ...maskerLoops.flatMap(loop =>
+      repeatScenario(1, () => changeVolume(loop, random)),
+    ),
+    ...loops.flatMap(loop =>
+      repeatScenario(SOUND_CHANGES_PER_LOOP, () =>
+        changeSound(pickItem(loops, random), loop, random),
+      ),
+    ),
   ];
-  return loops.flatMap(loop => {
-    const soundChanges = Array.from({length: SOUND_CHANGES_PER_LOOP}, () =>
-      changeSound(pickItem(loops, random), loop, random),
-    );
-    return [changeVolume(loop, random), ...soundChanges].flatMap(frames =>
-      collectExamples(frames, 'playback', null),
-    );
-  });
 }
 
 export function createExamples(clips: Clip[]): Example[] {

@@ -8,7 +8,7 @@ import type {Example} from './examples';
 import {fitLogisticRegression} from './logisticRegression';
 
 /** Playback lasts all night, so an error on it matters more than one on a passing sound. */
-const PLAYBACK_COST = 20;
+const PLAYBACK_COST = 30;
 
 function roundWeight(weight: number): number {
   return Number(weight.toFixed(3));

@@ -96,7 +96,7 @@ export function createTrialFrames(
   return captureFrames(mixture);
 }
 
-/** Runs a new analyzer up to its classifier. An item is null where the cry rule does not hold. */
+/** Runs a new analyzer up to its classifier. An item is null for a frame that is not a candidate. */
 export function extractFrameFeatures(
   frames: Iterable<Float32Array>,
 ): (Features | null)[] {

@@ -22,7 +22,7 @@ export function createScorer(classifier: Classifier) {
   const models = Object.values(classifier);
   let previousLogOdds = 0;
 
-  /** A frame without features, in which the cry rule does not hold, scores 0. */
+  /** A frame that is not a candidate has no features, and scores 0. */
   function scoreFrame(features: Features | null): number {
     if (!features) {
       previousLogOdds = 0;

@@ -1,11 +1,11 @@
-import {createCryRule} from './cryRule';
+import {createCryRule, isInCryBand} from './cryRule';
 import {measureFeatures, type Features} from './features';
 import {HOPS_PER_FRAME} from './frame';
 import {measureHop, type Hop} from './hop';
 import {createNoiseFloor} from './noiseFloor';
 import {trackPitch} from './pitchTrack';
 import {createSpectrogram} from './spectrogram';
-import {findVoicedSegments} from './voicedSegments';
+import {findVoicedSegments, isLongSegment} from './voicedSegments';
 
 const HISTORY_HOP_COUNT = 5 * HOPS_PER_FRAME;
 
@@ -24,7 +24,7 @@ export function createFeatureExtractor() {
     );
   }
 
-  /** Takes consecutive frames. Returns null unless the cry rule holds. */
+  /** Takes consecutive frames. Returns null unless the frame is a candidate for a cry. */
   function extractFeatures(samples: Float32Array): Features | null {
     history = [...history, ...measureHops(samples)].slice(-HISTORY_HOP_COUNT);
     const segments = findVoicedSegments(history);
@@ -32,7 +32,11 @@ export function createFeatureExtractor() {
     const voicedFrameHops = segments.flatMap(({startIndex, hops}) =>
       hops.slice(Math.max(0, frameStartIndex - startIndex)),
     );
-    return checkFrame(voicedFrameHops)
+    const isRuleMet = checkFrame(voicedFrameHops);
+    const hasSustainedVoice = segments
+      .filter(isLongSegment)
+      .some(({hops}) => hops.some(isInCryBand));
+    return isRuleMet && hasSustainedVoice
       ? measureFeatures(segments, history.length)
       : null;
   }

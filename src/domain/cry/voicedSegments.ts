@@ -6,6 +6,8 @@ export const MIN_VOICED_SALIENCE = 1;
 export const CLEAR_SALIENCE = 3;
 const MAX_STEP_SEMITONES = 2.5;
 const MIN_SEGMENT_HOP_COUNT = 4;
+/** 200 ms, longer than a heart sound and most syllables, barks and bursts of laughter. */
+const LONG_SEGMENT_HOP_COUNT = 10;
 
 /** A run of voiced hops with a continuous pitch. `startIndex` is its first hop's position in the input. */
 export type VoicedSegment = {startIndex: number; hops: Hop[]};
@@ -26,6 +28,10 @@ function isContinuous(previousHop: Hop, hop: Hop): boolean {
 /** Returns the position just after the segment's last hop. */
 export function getEndIndex({startIndex, hops}: VoicedSegment): number {
   return startIndex + hops.length;
+}
+
+export function isLongSegment({hops}: VoicedSegment): boolean {
+  return hops.length >= LONG_SEGMENT_HOP_COUNT;
 }
 
 export function findVoicedSegments(hops: Hop[]): VoicedSegment[] {

@@ -47,6 +47,13 @@ describe('createCryAnalyzer', () => {
   it.each<[string, Contour]>([
     ['a wail at 200 Hz', createCryContour(200)],
     ['a wail at 800 Hz', createCryContour(800)],
+    [
+      'bursts of 100 ms',
+      seconds => ({
+        ...createCryContour(450)(seconds),
+        gain: Number(seconds % 0.5 < 0.1),
+      }),
+    ],
     ['a steady tone', () => ({pitchHz: 450, gain: 1})],
     ['an alarm', seconds => ({pitchHz: 450, gain: Math.round(seconds % 1)})],
     [

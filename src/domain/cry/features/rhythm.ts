@@ -1,9 +1,11 @@
 import {sumValues} from '../../../utils/sumValues';
 import {HOPS_PER_FRAME} from '../frame';
-import {getEndIndex, type VoicedSegment} from '../voicedSegments';
+import {
+  getEndIndex,
+  isLongSegment,
+  type VoicedSegment,
+} from '../voicedSegments';
 
-/** 200 ms, longer than most syllables, barks and bursts of laughter. */
-const LONG_SEGMENT_HOP_COUNT = 10;
 /** A gap this short is a jump in pitch, not a pause. */
 const MAX_JUMP_GAP_HOP_COUNT = 2;
 
@@ -23,9 +25,7 @@ export function measurePauses(segments: VoicedSegment[], hopCount: number) {
 export function measureDurations(segments: VoicedSegment[]) {
   const lengths = segments.map(({hops}) => hops.length);
   const maxSegmentSeconds = Math.max(...lengths) / HOPS_PER_FRAME;
-  const longCount = lengths.filter(
-    length => length >= LONG_SEGMENT_HOP_COUNT,
-  ).length;
+  const longCount = segments.filter(isLongSegment).length;
   return {
     // With the duration and its logarithm, a linear model can favor an intermediate duration.
     maxSegmentSeconds,

@@ -19,13 +19,16 @@ function getLevelTrend(hops: Hop[]): number {
 /** Every value is relative to the noise floor, so the microphone's gain does not matter. */
 export function measureVoiceQuality(segments: VoicedSegment[]) {
   const allHops = segments.flatMap(({hops}) => hops);
+  const level = getMeanLevel(allHops);
   const weightedTrends = segments.map(
     ({hops}) => hops.length * getLevelTrend(hops),
   );
   return {
     harmonicShare: getMean(allHops.map(hop => hop.harmonicShare)),
     logTonality: getMean(allHops.map(hop => Math.log(hop.tonality))),
-    level: getMeanLevel(allHops),
+    level,
+    // Separates the gaps between heartbeats, whose level is close to 0.
+    logLevel: Math.log(level),
     levelTrend: sumValues(weightedTrends) / allHops.length,
   };
 }
