@@ -36,11 +36,11 @@ describe('createScorer', () => {
     expect(scoreFrames(features)).toEqual([1.5]);
   });
 
-  it('scores 0 where the cry rule does not hold', () => {
+  it('scores 0 for a frame that is not a candidate', () => {
     expect(scoreFrames(features, null).at(-1)).toBe(0);
   });
 
-  it('restarts after a frame in which the cry rule does not hold', () => {
+  it('restarts after a frame that is not a candidate', () => {
     expect(scoreFrames(features, null, features).at(-1)).toBe(1.5);
   });
 });
