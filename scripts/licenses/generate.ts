@@ -16,6 +16,19 @@ const NATIVE_LIBRARIES: Record<string, string[]> = {
   MIT: ['fmt, Fresco, Hermes, SwiftAudioEx and Yoga'],
 };
 
+/** Repeats the credit in docs/cry-detection.md. */
+const CRY_DATA_SECTION: ArticleSection = {
+  heading: 'Cry detection',
+  paragraphs: [
+    'Cry detection was fitted on these recordings. None of them is in the app.',
+    'The Donate-a-cry corpus, by the contributors to that campaign, under the Open Database License 1.0.',
+    'Clips by Freesound authors from ESC-50, compiled by Karol J. Piczak, under CC0 and CC BY.',
+    'LibriSpeech, by Vassil Panayotov and LibriVox volunteers, under CC BY 4.0.',
+    'Turkish makam a cappella sections, by the singers, Georgi Dzhambazov and the Music Technology Group, under CC BY 4.0.',
+    'Music by Kevin MacLeod, Mihai Sorohan and Stefan Balke, under CC BY.',
+  ],
+};
+
 function splitParagraphs(text: string): string[] {
   return text
     .split(/\n\s*\n/)
@@ -62,6 +75,7 @@ const sections: ArticleSection[] = [
     heading: 'Figtree',
     paragraphs: splitParagraphs(readText('src/assets/fonts/OFL.txt')),
   },
+  CRY_DATA_SECTION,
   ...[...new Set(packages.map(({license}) => license))].map(createSection),
 ];
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(sections, null, 2)}\n`);

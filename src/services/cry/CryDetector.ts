@@ -7,7 +7,7 @@ export type CryEvent =
   /** The system took or returned the microphone while detection was started. */
   | {type: 'captureStateChange'; isCapturing: boolean};
 
-export type CaptureResult = 'started' | 'permissionDenied' | 'unavailable';
+type CaptureResult = 'started' | 'permissionDenied' | 'unavailable';
 
 export type CryDetector = {
   /** Resolves with whether microphone access is granted. */

@@ -22,7 +22,7 @@ export type Microphone = Pick<
   onCaptureStateChange: AddListener<CaptureState>;
 };
 
-const PermissionErrorSchema = object({code: literal('permission_denied')});
+const permissionErrorSchema = object({code: literal('permission_denied')});
 
 export function createCryDetector(microphone: Microphone): CryDetector {
   const {subscribe, emit} = createEmitter<CryEvent>();
@@ -55,7 +55,7 @@ export function createCryDetector(microphone: Microphone): CryDetector {
         await microphone.startCapture();
         return 'started';
       } catch (error) {
-        return is(PermissionErrorSchema, error)
+        return is(permissionErrorSchema, error)
           ? 'permissionDenied'
           : 'unavailable';
       }
