@@ -3,7 +3,6 @@ import {SECOND_MS} from '../../constants/time';
 import {resolveSleepTap} from '../../domain/sleep/sleepTap';
 import {
   isCommandExpired,
-  isSleepCommand,
   type CommandOutcome,
   type PlaybackCommand,
   type SleepCommand,
