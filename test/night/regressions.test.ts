@@ -1,5 +1,6 @@
 /** Each test is a night that broke an invariant, reduced to its cause. */
 import {HOUR_MS} from '../../src/constants/time';
+import {selectFade} from '../../src/redux/selectors/playback';
 import {moveClock, skipTime} from '../support/clock';
 import {restartApp, startApp} from '../support/startApp';
 
@@ -21,4 +22,15 @@ it('does not repeat a start from the watch when the process ends during its ramp
   const restartedApp = await restartApp(app);
 
   expect(restartedApp.audioPlayer.transport).toBe('stopped');
+});
+
+it('does not retain the fade of an earlier night in the selector cache', async () => {
+  const state = (await startApp()).store.getState();
+  const selectFadeEndingAt = (fade: number) =>
+    selectFade({...state, playback: {...state.playback, deadlines: {fade}}});
+  const firstFade = selectFadeEndingAt(HOUR_MS);
+
+  selectFadeEndingAt(25 * HOUR_MS);
+
+  expect(selectFadeEndingAt(HOUR_MS)).not.toBe(firstFade);
 });
