@@ -16,6 +16,8 @@ export type CommandFields = Partial<SurfaceCommand>;
 export type FakeSurfaceBridge = SurfaceBridge & {
   queue: QueueItem[];
   snapshots: SurfaceSnapshot[];
+  /** What an earlier process published last. */
+  storedSnapshot?: SurfaceSnapshot;
   outcomes: CommandOutcome[];
   permissionRequestCount: number;
   /** Queues a command that a widget issues now, and signals the app. */
@@ -46,6 +48,9 @@ export function createFakeSurfaceBridge(): FakeSurfaceBridge {
     async publishSnapshot(snapshot) {
       bridge.snapshots.push(snapshot);
     },
+    readAsleepSinceMs: async () =>
+      (bridge.snapshots.at(-1) ?? bridge.storedSnapshot)?.asleepSinceMs ?? null,
+    queueCommand: async command => bridge.sendCommand(command),
     readCommands: async () => bridge.queue,
     async acknowledgeCommand(commandId, outcome) {
       bridge.queue = bridge.queue.filter(({id}) => id !== commandId);

@@ -17,6 +17,7 @@ import {createSnapshotPublisher} from '../services/surface/createSnapshotPublish
 import {createClockMonitor} from '../utils/createClockMonitor';
 import {addListeners} from './listeners';
 import {createRootReducer, type StorageEngines} from './rootReducer';
+import {selectIsLoaded} from './selectors/app';
 import {selectAudioTarget, selectLockScreenCard} from './selectors/audio';
 import {selectSurfaceSnapshot} from './selectors/surface';
 import {handlePlayerError} from './thunks/audioEvents';
@@ -49,9 +50,10 @@ export function createAppStore(services: Services): AppStore {
     commandMutex: new Mutex(),
     engines: createStorageEngines(services.storage),
     getPersistor: () => persistor,
-    snapshotPublisher: createSnapshotPublisher(services.surfaceBridge, () =>
-      selectSurfaceSnapshot(store.getState()),
-    ),
+    snapshotPublisher: createSnapshotPublisher(services.surfaceBridge, {
+      getSnapshot: () => selectSurfaceSnapshot(store.getState()),
+      isLogLoaded: () => selectIsLoaded(store.getState(), 'sleepLog'),
+    }),
     unacknowledgedOutcomes: new Map(),
   };
 

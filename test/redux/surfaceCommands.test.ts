@@ -7,6 +7,7 @@ import {createEntry} from '../support/entries';
 import {restartApp, startApp, type TestApp} from '../support/startApp';
 import {
   delayReadOf,
+  failReadOf,
   readStoredEntries,
   readStoredSettings,
 } from '../support/storedValues';
@@ -155,6 +156,17 @@ describe('a sleep command', () => {
     await app.emitAudioEvents('remoteSleepToggle');
 
     expect(app.getEntries()).toMatchObject([{endAt: NOW}]);
+  });
+
+  it('from the lock-screen card is kept while the log is unreadable', async () => {
+    const app = await startApp({isPlaying: true, ...failReadOf('sleepLog')});
+
+    await app.emitAudioEvents('remoteSleepToggle');
+    skipTime(HOUR_MS);
+
+    expect((await restartApp(app)).getEntries()).toMatchObject([
+      {startAt: NOW, createdVia: 'live'},
+    ]);
   });
 
   it('without a signal is read on a return to the foreground', async () => {

@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '../../src/constants/time';
 import {setSizeRatio, setVolume} from '../../src/redux/slices/settingsSlice';
 import {startPlayback} from '../../src/redux/thunks/playback';
+import {eraseAllEntries} from '../../src/redux/thunks/sleepLog';
 import {createEntry} from '../support/entries';
 import {
   restartApp,
@@ -8,6 +9,7 @@ import {
   type AppOptions,
   type TestApp,
 } from '../support/startApp';
+import {delayReadOf, failReadOf} from '../support/storedValues';
 
 async function startWithoutSnapshots(options: AppOptions = {}) {
   const app = await startApp({isForeground: true, isPlaying: true, ...options});
@@ -58,6 +60,38 @@ it('never shows a sleeping baby as awake during a launch', async () => {
   expect(
     app.surfaceBridge.snapshots.map(({asleepSinceMs}) => asleepSinceMs),
   ).toEqual([Date.parse('2027-01-08T20:00:00.000Z')]);
+});
+
+describe('after a restart with an open entry', () => {
+  const entries = [createEntry('2027-01-08T20:00', null)];
+
+  it.each([
+    ['slow', delayReadOf('sleepLog')],
+    ['unreadable', failReadOf('sleepLog')],
+  ])(
+    'a start from a widget still shows the baby asleep while the log is %s',
+    async (_description, options) => {
+      const app = await restartApp(await startApp({entries}), options);
+
+      await app.sendCommand({type: 'startPlayback'});
+
+      expect(app.getSnapshot()).toMatchObject({
+        status: 'playing',
+        asleepSinceMs: Date.parse('2027-01-08T20:00:00.000Z'),
+      });
+    },
+  );
+
+  it('erasing an unreadable log resets the surfaces', async () => {
+    const app = await restartApp(
+      await startApp({entries}),
+      failReadOf('sleepLog'),
+    );
+
+    await app.dispatch(eraseAllEntries());
+
+    expect(app.getSnapshot()?.asleepSinceMs).toBeNull();
+  });
 });
 
 it('tells the surfaces that access was lost', async () => {

@@ -6,6 +6,7 @@ import type {StoredValues} from '../../dev/fakes/createFakeStorage';
 import type {CommandFields} from '../../dev/fakes/createFakeSurfaceBridge';
 import type {ProductId} from '../../src/domain/entitlement/entitlement';
 import {listEntries} from '../../src/domain/sleep/partitions';
+import type {SurfaceSnapshot} from '../../src/domain/surface/surfaceSnapshot';
 import {createAppStore} from '../../src/redux/store';
 import {launchApp} from '../../src/redux/thunks/lifecycle';
 import {startPlayback} from '../../src/redux/thunks/playback';
@@ -22,6 +23,7 @@ export type AppOptions = StoredData & {
   beforeRead?: (key: string) => Promise<void>;
   billingOutcome?: FakeOutcome;
   queue?: QueueItem[];
+  storedSnapshot?: SurfaceSnapshot;
   isForeground?: boolean;
   isPlaying?: boolean;
 };
@@ -39,6 +41,7 @@ function createServices(options: AppOptions) {
   storage.values = {...(options.storedValues ?? createStoredValues(options))};
   storage.beforeRead = options.beforeRead ?? storage.beforeRead;
   surfaceBridge.queue = options.queue ?? [];
+  surfaceBridge.storedSnapshot = options.storedSnapshot;
   return services;
 }
 
@@ -113,7 +116,7 @@ export async function startApp(options: AppOptions = {}) {
 
 export type TestApp = Awaited<ReturnType<typeof startApp>>;
 
-/** Ends the process and its timers. Only storage and the command queue survive. */
+/** Ends the process and its timers. Only storage, the command queue and the snapshot survive. */
 export function restartApp(
   app: TestApp,
   options: AppOptions = {},
@@ -122,6 +125,7 @@ export function restartApp(
   return startApp({
     storedValues: app.storage.values,
     queue: app.surfaceBridge.queue,
+    storedSnapshot: app.getSnapshot(),
     ...options,
   });
 }

@@ -16,6 +16,7 @@ export function addSurfaceListeners(startListening: StartListening) {
     predicate: matchChange(
       state => state.playback,
       state => state.settings,
+      state => state.storage.sleepLog,
       selectHasAccess,
       selectIsForeground,
       selectOpenEntry,
@@ -24,7 +25,7 @@ export function addSurfaceListeners(startListening: StartListening) {
       const state = getState();
       const hasStatusChanged =
         selectStatus(state) !== selectStatus(getOriginalState());
-      // While the log loads, a snapshot would show a sleeping baby as awake.
+      // A launch publishes once, after the log has loaded.
       if (state.storage.sleepLog === 'loading' && !hasStatusChanged) {
         return;
       }

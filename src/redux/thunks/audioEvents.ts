@@ -1,3 +1,5 @@
+import uuid from 'react-native-uuid';
+import type {SleepCommand} from '../../domain/surface/surfaceCommand';
 import type {AudioEvent} from '../../services/audio/AudioPlayer';
 import {selectIsAsleep} from '../selectors/sleepLog';
 import {recordPlayerError, stopPlayback} from '../slices/playbackSlice';
@@ -5,7 +7,7 @@ import {setRejectedTap} from '../slices/sleepLogSlice';
 import type {AppThunk} from '../types';
 import {checkDeadlines} from './deadlines';
 import {pausePlayback, startPlayback, stepSound} from './playback';
-import {logSleepTap} from './sleepLog';
+import {applySleepTap} from './sleepLog';
 
 export function handlePlayerError(): AppThunk {
   return dispatch => {
@@ -15,15 +17,19 @@ export function handlePlayerError(): AppThunk {
 }
 
 function toggleSleepFromCard(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const result = await dispatch(
-      logSleepTap(
-        selectIsAsleep(getState()) ? 'logAwake' : 'logAsleep',
-        'live',
-      ),
-    );
+  return async (dispatch, getState, {surfaceBridge}) => {
+    const command: SleepCommand = {
+      id: uuid.v4(),
+      type: selectIsAsleep(getState()) ? 'logAwake' : 'logAsleep',
+      origin: 'live',
+      issuedAtMs: Date.now(),
+    };
+    const result = await dispatch(applySleepTap(command));
     if (result.status === 'rejected') {
       dispatch(setRejectedTap(result.rejectedTap));
+    } else if (result.status === 'logUnreadable') {
+      // The card cannot show an error, so the tap waits in the queue like a widget's.
+      await surfaceBridge.queueCommand(command);
     }
   };
 }

@@ -15,6 +15,9 @@ export function createPhoneSurfaceBridge(): SurfaceBridge {
     subscribe,
     publishSnapshot: snapshot =>
       NativeSurfaceBridge.publishSnapshot(JSON.stringify(snapshot)),
+    readAsleepSinceMs: () => NativeSurfaceBridge.readAsleepSinceMs(),
+    queueCommand: command =>
+      NativeSurfaceBridge.queueCommand(JSON.stringify(command)),
     async readCommands() {
       const queuedCommands = await NativeSurfaceBridge.readCommands();
       return queuedCommands.map(({id, commandJson}) => ({

@@ -12,24 +12,37 @@ export type SnapshotPublisher = {
   publishThrottled: () => void;
 };
 
+type SnapshotSource = {
+  getSnapshot: () => SurfaceSnapshot;
+  isLogLoaded: () => boolean;
+};
+
 export function createSnapshotPublisher(
   bridge: SurfaceBridge,
-  getSnapshot: () => SurfaceSnapshot,
+  {getSnapshot, isLogLoaded}: SnapshotSource,
 ): SnapshotPublisher {
   const mutex = new Mutex();
   let publishedJson: string | undefined;
   let isScheduled = false;
 
+  /** Without the log, the state would show a sleeping baby as awake. */
+  async function createSnapshot(): Promise<SurfaceSnapshot> {
+    if (isLogLoaded()) {
+      return getSnapshot();
+    }
+    const asleepSinceMs = await bridge.readAsleepSinceMs();
+    return {...getSnapshot(), asleepSinceMs};
+  }
+
   function publishNow() {
     return mutex.runExclusive(async () => {
-      const snapshot = getSnapshot();
-      const snapshotJson = JSON.stringify(snapshot);
-      if (snapshotJson === publishedJson) {
-        return;
-      }
       try {
-        await bridge.publishSnapshot(snapshot);
-        publishedJson = snapshotJson;
+        const snapshot = await createSnapshot();
+        const snapshotJson = JSON.stringify(snapshot);
+        if (snapshotJson !== publishedJson) {
+          await bridge.publishSnapshot(snapshot);
+          publishedJson = snapshotJson;
+        }
       } catch {
         // The next change, command or return to the foreground publishes again.
         publishedJson = undefined;
