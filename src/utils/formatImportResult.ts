@@ -38,6 +38,8 @@ export function formatImportError(error: ImportError): string {
       return `The column “${error.columnName}” doesn’t give its unit. Add it to the name, as in “Duration (min)”.`;
     case 'multipleChildren':
       return `This file has more than one child (${formatNames(error.childNames)}). Export one child at a time.`;
+    case 'multipleTitles':
+      return `This file has separate tables (${formatNames(error.titles)}), which may be more than one child. Import one at a time or, if they’re the same child, delete the titles.`;
     case 'notSleepLog':
       return `This doesn’t look like a sleep log, because it has “${error.heading}” in its headings. If it is one, name its start column “Sleep start”.`;
     case 'mixedDateOrder':
@@ -58,6 +60,10 @@ export function formatSkipReason(
       return `The ${reason.field} is missing.`;
     case 'missingMeridiem':
       return `The ${reason.field} time needs AM or PM.`;
+    case 'ambiguousBedtimeDate':
+      return 'A bedtime after midnight could be on this date or the next. Write it like “2025-05-14 00:30”.';
+    case 'unknownTimeZone':
+      return `The time zone “${reason.value}” can’t be read. Write it like “+02:00” or “Europe/Berlin”, or leave it empty for this phone’s.`;
     case 'unreadableValue': {
       const example =
         reason.field === 'duration' ? '1 h 30 min' : '2025-05-13 19:30';

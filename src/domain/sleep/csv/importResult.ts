@@ -13,6 +13,10 @@ export type SkipReason =
   | {code: 'missingValue'; field: 'start' | 'activity'}
   /** The time has no AM or PM, and the file does not use the 24 h clock. */
   | {code: 'missingMeridiem'; field: 'start' | 'end'}
+  /** A bedtime after midnight may be listed under its own date or under the evening's. */
+  | {code: 'ambiguousBedtimeDate'}
+  /** `value` is neither a UTC offset nor an IANA name. */
+  | {code: 'unknownTimeZone'; value: string}
   | {
       code: 'unreadableValue';
       field: 'start' | 'end' | 'duration';
@@ -39,6 +43,8 @@ export type ImportError =
   /** Durations are bare numbers, and `columnName` has no unit. */
   | {code: 'unknownDurationUnit'; columnName: string}
   | {code: 'multipleChildren'; childNames: string[]}
+  /** The titles of the sleep tables may be the names of children. */
+  | {code: 'multipleTitles'; titles: string[]}
   /** `heading` is the column name or title that belongs to another activity. */
   | {code: 'notSleepLog'; heading: string}
   | {code: 'mixedDateOrder'; dayFirstDate: string; monthFirstDate: string}

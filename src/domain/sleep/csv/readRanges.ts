@@ -1,7 +1,9 @@
 import {addDays} from 'date-fns/addDays';
 
+import {HOUR_MS} from '../../../constants/time';
 import type {TimeRange} from '../sleepEntry';
 import {forEachInBatches, type OnBatchEnd} from './batches';
+import {NO_COLUMN} from './columns';
 import {parseDate, type FieldOrder} from './dates';
 import {parseDurationMs} from './durations';
 import type {SkippedRow, SkipReason} from './importResult';
@@ -9,9 +11,12 @@ import {getCell} from './rows';
 import type {SleepRow} from './selectSleepRows';
 import type {TableRow} from './tables';
 import {memoizeByText} from './text';
-import {getInstantMs, type Timestamp} from './timestamps';
+import {getInstantMs, type GetZoneOffsetMs, type Timestamp} from './timestamps';
+import {createZoneOffsetGetter} from './timeZones';
 
 const TIME_FIELDS = ['start', 'end'] as const;
+const LATEST_BEDTIME_MS = 5 * HOUR_MS;
+const LOCAL_ZONE = /^(local( time)?)?$/i;
 
 export type RowRange = TimeRange & {lineNumber: number};
 
@@ -23,23 +28,55 @@ type ReadOptions = {
 
 type GetDate = (dateText: string) => Date | null;
 
+/** Without `getZoneOffsetMs`, a time that has no offset is local. */
+type Calendar = {getDate: GetDate; getZoneOffsetMs?: GetZoneOffsetMs};
+
 /** Returns NaN unless `timestamp` identifies an instant. */
-function resolveTimeMs(timestamp: Timestamp, getDate: GetDate): number {
+function resolveTimeMs(
+  timestamp: Timestamp,
+  {getDate, getZoneOffsetMs}: Calendar,
+): number {
   if (timestamp.kind === 'clock') {
     const date = getDate(timestamp.dateText);
-    return date ? getInstantMs(date, timestamp) : NaN;
+    return date ? getInstantMs(date, timestamp, getZoneOffsetMs) : NaN;
   }
   return timestamp.kind === 'unix' ? timestamp.timeMs : NaN;
 }
 
 /** An end without a date is on the start's day, or on the next if its clock reading is earlier. */
-function resolveEndMs({start, end}: SleepRow, getDate: GetDate): number {
+function resolveEndMs({start, end}: SleepRow, calendar: Calendar): number {
   if (start.kind === 'clock' && end.kind === 'clock' && end.dateText === '') {
-    const startDate = getDate(start.dateText);
+    const startDate = calendar.getDate(start.dateText);
     const dayCount = end.clockMs < start.clockMs ? 1 : 0;
-    return startDate ? getInstantMs(addDays(startDate, dayCount), end) : NaN;
+    return startDate
+      ? getInstantMs(
+          addDays(startDate, dayCount),
+          end,
+          calendar.getZoneOffsetMs,
+        )
+      : NaN;
   }
-  return resolveTimeMs(end, getDate);
+  return resolveTimeMs(end, calendar);
+}
+
+/** Returns the row's time zone cell if one of its times depends on it, and otherwise an empty string. */
+function getZoneName({row, start, end}: SleepRow): string {
+  const zoneName = getCell(row, row.table.columns.offset);
+  const isNeeded =
+    !LOCAL_ZONE.test(zoneName) &&
+    [start, end].some(time => time.kind === 'clock' && time.offsetMs === null);
+  return isNeeded ? zoneName : '';
+}
+
+function isBedtimeAfterMidnight({row, start}: SleepRow): boolean {
+  const {hasBedtimeColumn, columns} = row.table;
+  return (
+    hasBedtimeColumn &&
+    columns.endDate === NO_COLUMN &&
+    start.kind === 'clock' &&
+    start.isTimeOnly &&
+    start.clockMs < LATEST_BEDTIME_MS
+  );
 }
 
 function describeUnreadableTime(
@@ -65,20 +102,23 @@ function findMissingMeridiem(sleepRow: SleepRow): SkipReason | undefined {
 
 function readRange(
   sleepRow: SleepRow,
-  getDate: GetDate,
+  calendar: Calendar,
 ): RowRange | SkipReason {
   const {row, start, end} = sleepRow;
   const {lineNumber, table} = row;
   if (start.kind === 'empty') {
     return {code: 'missingValue', field: 'start'};
   }
-  const startMs = resolveTimeMs(start, getDate);
+  if (isBedtimeAfterMidnight(sleepRow)) {
+    return {code: 'ambiguousBedtimeDate'};
+  }
+  const startMs = resolveTimeMs(start, calendar);
   if (Number.isNaN(startMs)) {
     return describeUnreadableTime(row, 'start');
   }
 
   if (end.kind !== 'empty') {
-    const endMs = resolveEndMs(sleepRow, getDate);
+    const endMs = resolveEndMs(sleepRow, calendar);
     return Number.isNaN(endMs)
       ? describeUnreadableTime(row, 'end')
       : {lineNumber, startMs, endMs};
@@ -104,15 +144,28 @@ export async function readRanges(
   onBatchEnd: OnBatchEnd,
 ): Promise<{ranges: RowRange[]; skippedRows: SkippedRow[]}> {
   const getDate = memoizeByText(text => parseDate(text, dateOrder, nowMs));
+  const findZone = memoizeByText(createZoneOffsetGetter);
   const ranges: RowRange[] = [];
   const skippedRows: SkippedRow[] = [];
+
+  function readRangeInZone(sleepRow: SleepRow): RowRange | SkipReason {
+    const zoneName = getZoneName(sleepRow);
+    if (zoneName === '') {
+      return readRange(sleepRow, {getDate});
+    }
+    const getZoneOffsetMs = findZone(zoneName);
+    return getZoneOffsetMs
+      ? readRange(sleepRow, {getDate, getZoneOffsetMs})
+      : {code: 'unknownTimeZone', value: zoneName};
+  }
+
   await forEachInBatches(
     sleepRows,
     sleepRow => {
       const ambiguity = has24HourClock
         ? undefined
         : findMissingMeridiem(sleepRow);
-      const result = ambiguity ?? readRange(sleepRow, getDate);
+      const result = ambiguity ?? readRangeInZone(sleepRow);
       if ('code' in result) {
         skippedRows.push({lineNumber: sleepRow.row.lineNumber, reason: result});
       } else {

@@ -1,5 +1,6 @@
 import {getActivityKind, isAwakeStage} from './activities';
 import {forEachInBatches, type OnBatchEnd} from './batches';
+import {validateSingleChild, type ChildLabels} from './children';
 import {hasIntervalColumns, NO_COLUMN} from './columns';
 import {
   createFailure,
@@ -41,14 +42,6 @@ function readTimestamp(
   );
 }
 
-/** Merges the spellings of a name that differ only in letter case or Unicode form. */
-function getDistinctNames(names: Set<string>): string[] {
-  const namesByKey = new Map(
-    Array.from(names, name => [name.normalize().toLowerCase(), name]),
-  );
-  return [...namesByKey.values()].filter(name => name !== '');
-}
-
 /** Separates the sleep rows from other activities, and requires them to be of one child. */
 export async function selectSleepRows(
   rows: readonly TableRow[],
@@ -60,8 +53,11 @@ export async function selectSleepRows(
   const skippedRows: SkippedRow[] = [];
   const dateTexts = new Set<string>();
   const cycleCounts = {h12: 0, h24: 0, unknown: 0};
-  const childNames = new Set<string>();
-  const childIds = new Set<string>();
+  const childLabels: ChildLabels = {
+    names: new Set(),
+    ids: new Set(),
+    titles: new Set(),
+  };
 
   function isSleep(row: TableRow): boolean {
     const {columns, hasSleepStart, otherActivityHeading} = row.table;
@@ -95,8 +91,9 @@ export async function selectSleepRows(
         sleepRows.push({row, start, end});
         // A row without a start, such as a total, names no child.
         if (hasTime(start)) {
-          childNames.add(getCell(row, columns.child));
-          childIds.add(getCell(row, columns.childId));
+          childLabels.names.add(getCell(row, columns.child));
+          childLabels.ids.add(getCell(row, columns.childId));
+          childLabels.titles.add(row.title);
         }
       } else if (
         columns.activity !== NO_COLUMN &&
@@ -111,11 +108,9 @@ export async function selectSleepRows(
     onBatchEnd,
   );
 
-  const children = [childNames, childIds]
-    .map(getDistinctNames)
-    .find(names => names.length > 1);
-  if (children) {
-    return createFailure({code: 'multipleChildren', childNames: children});
+  const childError = validateSingleChild(childLabels);
+  if (childError) {
+    return createFailure(childError);
   }
   return {
     sleepRows,

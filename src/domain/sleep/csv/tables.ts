@@ -22,6 +22,7 @@ const COMPARED_COLUMN_COUNT = 12;
 const FREE_TEXT_COLUMN =
   /\b(notes?|comments?|tags?|details?|location|where|condition|how|method|mood|quality)\b/;
 const TIME_VALUE = /^\d|\d:\d\d/;
+const BEDTIME_COLUMN = /^(bed ?time|(went )?to bed)$/;
 const UTC_COLUMN = /\b(utc|gmt)$/;
 
 /** What a header says about the rows below it. Some files have one table per activity. */
@@ -32,12 +33,15 @@ type Table = {
   isUtc: boolean;
   /** Whether the start column is named for sleep, so that an unknown activity is a type of sleep. */
   hasSleepStart: boolean;
+  /** Whether a row is a night, whose date may be that of the evening. */
+  hasBedtimeColumn: boolean;
   extraSleepColumn: string | undefined;
   /** Set when the table has no activity column and is the log of another activity. */
   otherActivityHeading: string | undefined;
 };
 
-export type TableRow = CsvRow & {table: Table};
+/** `title` is the nearest title above the row, or empty. */
+export type TableRow = CsvRow & {table: Table; title: string};
 
 /** A title is a row with one cell, unless that is the start of an open sleep. */
 function getTitle(row: CsvRow | undefined): string {
@@ -110,6 +114,9 @@ function createTable(
     durationUnit: findDurationUnit(getCell(header, columns.duration)),
     isUtc: UTC_COLUMN.test(normalizeName(startName)),
     hasSleepStart: hasSleepWord(startName),
+    hasBedtimeColumn: header.cells.some(name =>
+      BEDTIME_COLUMN.test(normalizeName(name)),
+    ),
     extraSleepColumn: findExtraSleepColumn(header.cells, columns),
     otherActivityHeading:
       columns.activity === NO_COLUMN && !isSleepLog
@@ -159,18 +166,20 @@ export async function assignTables(
   }
   const bodyRows = rows.slice(headerIndex + 1);
   const tableRows: TableRow[] = [];
-  let table = createTable(
-    header,
-    getTitle(rows[headerIndex - 1]),
-    getSampleRows(bodyRows),
-  );
+  let lastTitle = getTitle(rows[headerIndex - 1]);
+  let table = createTable(header, lastTitle, getSampleRows(bodyRows));
 
   await forEachInBatches(
     bodyRows,
     (row, index) => {
       const isRepeated = isRepeatedHeader(row, table);
       if (!isRepeated && !isHeader(row, table)) {
-        tableRows.push({lineNumber: row.lineNumber, cells: row.cells, table});
+        tableRows.push({
+          lineNumber: row.lineNumber,
+          cells: row.cells,
+          table,
+          title: lastTitle,
+        });
         return;
       }
       const title = getTitle(bodyRows[index - 1]);
@@ -178,6 +187,7 @@ export async function assignTables(
         // The title was appended as a row of the table above.
         tableRows.pop();
       }
+      lastTitle = title || lastTitle;
       // Under a title that names no activity, such as a month, the same table continues.
       if (!isRepeated || getActivityKind(title) !== 'unknown') {
         const sampleRows = bodyRows.slice(

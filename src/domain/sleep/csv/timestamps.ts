@@ -155,16 +155,22 @@ export function parseTimestamp(
   };
 }
 
+/** Returns a zone's UTC offset for a date and clock reading, which `readingMs` encodes as if it were UTC. */
+export type GetZoneOffsetMs = (readingMs: number) => number;
+
 /** Returns the instant of a clock reading on the local calendar day of `date`. A repeated local time is its first occurrence. */
 export function getInstantMs(
   date: Date,
-  {clockMs, offsetMs}: ClockTimestamp,
+  timestamp: ClockTimestamp,
+  getZoneOffsetMs?: GetZoneOffsetMs,
 ): number {
   const year = date.getFullYear();
   const month = date.getMonth();
   const day = date.getDate();
+  const readingMs = Date.UTC(year, month, day) + timestamp.clockMs;
+  const offsetMs = timestamp.offsetMs ?? getZoneOffsetMs?.(readingMs);
   // The constructor carries `clockMs` into hours before it applies the time zone.
-  return offsetMs === null
-    ? new Date(year, month, day, 0, 0, 0, clockMs).getTime()
-    : Date.UTC(year, month, day) + clockMs - offsetMs;
+  return offsetMs === undefined
+    ? new Date(year, month, day, 0, 0, 0, timestamp.clockMs).getTime()
+    : readingMs - offsetMs;
 }

@@ -65,6 +65,11 @@ it.each([
     {code: 'multipleChildren', childNames: ['1', '2']},
   ],
   [
+    'a table for each child',
+    `Ada’s sleep\nstart,end\n${NIGHT_ROW}\nBen’s sleep\nstart,end\n${NIGHT_ROW}`,
+    {code: 'multipleTitles', titles: ['Ada’s sleep', 'Ben’s sleep']},
+  ],
+  [
     'feeding columns',
     'Time,Start Side,Total Duration (min)\n2024-08-19 20:10,Left,15',
     {code: 'notSleepLog', heading: 'Start Side'},
@@ -100,6 +105,27 @@ it.each([
     await importLines(['baby,start,end', `Zoë,${NIGHT_ROW}`, row]),
   ).toMatchObject({intervals: [NIGHT]});
 });
+
+it.each([
+  ['July 2024', 'Aug 2024'],
+  ['Ada, week 1', 'Ada, week 2'],
+  ['Ada’s sleep log', 'Monday, August 19th'],
+  ['Daytime naps', 'Night sleep'],
+])(
+  'does not count the titles %s and %s as two children',
+  async (firstTitle, secondTitle) => {
+    const result = await importLines([
+      firstTitle,
+      'start,end',
+      '2024-07-31 13:00,2024-07-31 14:00',
+      secondTitle,
+      'start,end',
+      NIGHT_ROW,
+    ]);
+
+    expect(result).toHaveProperty('intervals.length', 2);
+  },
+);
 
 it('refuses more than 20 MB', async () => {
   expect(await importText('x'.repeat(20_000_001))).toEqual({
