@@ -108,6 +108,8 @@ export function createAudioOutput(
 
   async function waitForStart() {
     if (playerState.transport !== 'playing') {
+      // A pending delay belongs to a ramp that was interrupted.
+      cancelDelay();
       const start = new Promise<void>(resolve => {
         reportStart = resolve;
       });
