@@ -45,10 +45,13 @@ export function createZoneOffsetGetter(
   return readingMs => {
     const earlierOffsetMs = getOffsetAtMs(readingMs - DAY_MS);
     const laterOffsetMs = getOffsetAtMs(readingMs + DAY_MS);
+    const maxOffsetMs = Math.max(earlierOffsetMs, laterOffsetMs);
+    if (Number.isNaN(maxOffsetMs)) {
+      return NaN;
+    }
     const isAfterChange =
-      !Object.is(laterOffsetMs, earlierOffsetMs) &&
-      getOffsetAtMs(readingMs - Math.max(laterOffsetMs, earlierOffsetMs)) ===
-        laterOffsetMs;
+      laterOffsetMs !== earlierOffsetMs &&
+      getOffsetAtMs(readingMs - maxOffsetMs) === laterOffsetMs;
     return isAfterChange ? laterOffsetMs : earlierOffsetMs;
   };
 }

@@ -1,6 +1,6 @@
 import {HOUR_MS, MINUTE_MS} from '../../../../src/constants/time';
 import {setTimeZone} from '../../../support/timeZone';
-import {importLines, NIGHT_ROW, ONLY_NIGHT} from './importLines';
+import {importLines, NIGHT, NIGHT_ROW, ONLY_NIGHT} from './importLines';
 
 /** A one-minute sleep every 17 min, from 12:00 on the day before `date` for two days. */
 function listRowsAround(date: string, zoneName: string) {
@@ -55,3 +55,16 @@ it.each(['CST', '-300', 'Mars/Olympus'])(
     });
   },
 );
+
+it('skips only the row whose end in a named zone is the placeholder 9999-12-31', async () => {
+  const result = await importLines([
+    'start,end,tz',
+    `${NIGHT_ROW},Etc/UTC`,
+    '2024-08-21 20:10,9999-12-31 23:59,Europe/Berlin',
+  ]);
+
+  expect(result).toMatchObject({
+    intervals: [NIGHT],
+    skippedRows: [{lineNumber: 3}],
+  });
+});
