@@ -11,11 +11,23 @@ function listRowsAround(date: string, zoneName: string) {
 }
 
 it.each([
-  ['start,end,tz', '2024-08-19 22:10,2024-08-20 07:40,Europe/Berlin'],
-  ['date,start,end,time zone', '2024-08-19,16:10,01:40,America/New_York'],
-  ['start,end,tz', `${NIGHT_ROW},Local`],
-  ['start,end,tz', '2024-08-19T20:10Z,2024-08-20T05:40Z,CST'],
-])('reads %s and %s', async (header, row) => {
+  [
+    'timestamps in a named zone',
+    'start,end,tz',
+    '2024-08-19 22:10,2024-08-20 07:40,Europe/Berlin',
+  ],
+  [
+    'an end without a date in a named zone',
+    'date,start,end,time zone',
+    '2024-08-19,16:10,01:40,America/New_York',
+  ],
+  ['the zone Local as local time', 'start,end,tz', `${NIGHT_ROW},Local`],
+  [
+    'explicit offsets beside an unknown zone',
+    'start,end,tz',
+    '2024-08-19T20:10Z,2024-08-20T05:40Z,CST',
+  ],
+])('reads %s', async (_, header, row) => {
   expect(await importLines([header, row])).toEqual(ONLY_NIGHT);
 });
 

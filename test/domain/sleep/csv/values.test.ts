@@ -271,17 +271,33 @@ describe('durations', () => {
 });
 
 describe('a start after midnight', () => {
-  it('is skipped as a bedtime, whose date may be that of the evening', async () => {
+  it.each([
+    ['00:30', '06:00'],
+    ['04:59', '13:00'],
+  ])(
+    'is skipped as the bedtime %s, whose date may be that of the evening',
+    async (bedtime, wakeTime) => {
+      expect(
+        await importLines([
+          'Date,Bedtime,Wake time',
+          `2024-08-19,${bedtime},${wakeTime}`,
+        ]),
+      ).toMatchObject({
+        intervals: [],
+        skippedRows: [{reason: {code: 'ambiguousBedtimeDate'}}],
+      });
+    },
+  );
+
+  it('is read as the bedtime 05:00', async () => {
     expect(
-      await importLines(['Date,Bedtime,Wake time', '2024-08-19,00:30,06:00']),
-    ).toMatchObject({
-      intervals: [],
-      skippedRows: [{reason: {code: 'ambiguousBedtimeDate'}}],
-    });
+      await importLines(['Date,Bedtime,Wake time', '2024-08-19,05:00,13:00']),
+    ).toMatchObject({intervals: [{startAt: '2024-08-19T05:00:00.000Z'}]});
   });
 
   it.each([
     ['Date,Start,End', '2024-08-20,00:30,06:00'],
+    ['Date,Bedtime,Wake date,Wake time', '2024-08-20,00:30,2024-08-20,06:00'],
     ['Date,Bedtime,Wake time', '2024-08-19,2024-08-20 00:30,06:00'],
   ])('is read from %s and %s', async (header, row) => {
     expect(await importLines([header, row])).toMatchObject({
