@@ -1,5 +1,3 @@
-import uuid from 'react-native-uuid';
-import type {SleepCommand} from '../../domain/surface/surfaceCommand';
 import type {AudioEvent} from '../../services/audio/AudioPlayer';
 import {selectIsAsleep} from '../selectors/sleepLog';
 import {recordPlayerError, stopPlayback} from '../slices/playbackSlice';
@@ -7,7 +5,7 @@ import {setRejectedTap} from '../slices/sleepLogSlice';
 import type {AppThunk} from '../types';
 import {checkDeadlines} from './deadlines';
 import {pausePlayback, startPlayback, stepSound} from './playback';
-import {applySleepTap} from './sleepLog';
+import {applySleepTap, createSleepTap} from './sleepLog';
 
 export function handlePlayerError(): AppThunk {
   return dispatch => {
@@ -18,18 +16,16 @@ export function handlePlayerError(): AppThunk {
 
 function toggleSleepFromCard(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {surfaceBridge}) => {
-    const command: SleepCommand = {
-      id: uuid.v4(),
-      type: selectIsAsleep(getState()) ? 'logAwake' : 'logAsleep',
-      origin: 'live',
-      issuedAtMs: Date.now(),
-    };
-    const result = await dispatch(applySleepTap(command));
+    const tap = createSleepTap(
+      selectIsAsleep(getState()) ? 'logAwake' : 'logAsleep',
+      'live',
+    );
+    const result = await dispatch(applySleepTap(tap));
     if (result.status === 'rejected') {
       dispatch(setRejectedTap(result.rejectedTap));
     } else if (result.status === 'logUnreadable') {
       // The card cannot show an error, so the tap waits in the queue like a widget's.
-      await surfaceBridge.queueCommand(command);
+      await surfaceBridge.queueCommand(tap);
     }
   };
 }

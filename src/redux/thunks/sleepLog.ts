@@ -8,7 +8,7 @@ import {
   findCurrentEntry,
   type EntryChange,
 } from '../../domain/sleep/partitions';
-import type {SleepEntry} from '../../domain/sleep/sleepEntry';
+import type {EntryOrigin, SleepEntry} from '../../domain/sleep/sleepEntry';
 import {
   resolveSleepTap,
   type SleepTap,
@@ -51,18 +51,20 @@ function changeLog<Result extends {status: string; change?: EntryChange}>(
   };
 }
 
+/** Takes the time before the log is awaited, so that a slow read does not move it. */
+export function createSleepTap<Origin extends EntryOrigin>(
+  type: SleepTap['type'],
+  origin: Origin,
+) {
+  return {id: uuid.v4(), type, origin, issuedAtMs: Date.now()};
+}
+
 export function applySleepTap(tap: SleepTap): LogThunk<TapResult> {
   return changeLog(state => resolveSleepTap(tap, selectLatestEntry(state)));
 }
 
 export function logSleepTap(type: SleepTap['type']): LogThunk<TapResult> {
-  // The time is taken before the log is awaited, so a slow read does not move it.
-  return applySleepTap({
-    id: uuid.v4(),
-    type,
-    origin: 'app',
-    issuedAtMs: Date.now(),
-  });
+  return applySleepTap(createSleepTap(type, 'app'));
 }
 
 export function saveEntry(edit: EntryEdit): LogThunk<EditResult> {
