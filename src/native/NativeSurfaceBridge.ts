@@ -10,7 +10,7 @@ export type QueuedCommand = {id: string; commandJson: string};
 export interface Spec extends TurboModule {
   /** Stores a `SurfaceSnapshot` and redraws the widgets, the live display and the watch. */
   publishSnapshot(snapshotJson: string): Promise<void>;
-  /** Returns that field of the last published snapshot, which may be from an earlier process. */
+  /** Returns `asleepSinceMs` of the last published snapshot, which may be from an earlier process. */
   readAsleepSinceMs(): Promise<number | null>;
   /** Durably appends a `SurfaceCommand` to the queue. */
   queueCommand(commandJson: string): Promise<void>;

@@ -25,7 +25,7 @@ export function addSurfaceListeners(startListening: StartListening) {
       const state = getState();
       const hasStatusChanged =
         selectStatus(state) !== selectStatus(getOriginalState());
-      // A launch publishes once, after the log has loaded.
+      // While the log loads, only a change of playback status publishes a snapshot.
       if (state.storage.sleepLog === 'loading' && !hasStatusChanged) {
         return;
       }

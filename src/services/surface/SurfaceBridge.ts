@@ -10,7 +10,7 @@ export type QueueItem = {id: string; command: SurfaceCommand | null};
 
 export type SurfaceBridge = {
   publishSnapshot: (snapshot: SurfaceSnapshot) => Promise<void>;
-  /** Returns that field of the last published snapshot, which may be from an earlier process. */
+  /** Returns `asleepSinceMs` of the last published snapshot, which may be from an earlier process. */
   readAsleepSinceMs: () => Promise<number | null>;
   queueCommand: (command: SurfaceCommand) => Promise<void>;
   /** Returns the unacknowledged commands, oldest first. */

@@ -11,7 +11,7 @@ const GENERIC_TITLE_WORDS = [
   /^(|s|st|nd|rd|th|the|of|to|for|old)$/,
 ];
 
-/** The distinct values that the sleep rows have in each place that can name a child. */
+/** The distinct child names, child identifiers and table titles of the sleep rows. */
 export type ChildLabels = Record<'names' | 'ids' | 'titles', Set<string>>;
 
 /** Merges the spellings of a name that differ only in letter case or Unicode form. */

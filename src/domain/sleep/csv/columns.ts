@@ -35,7 +35,7 @@ const COLUMN_PATTERNS = {
     /^(total )?(hours|minutes|mins|seconds)( slept| asleep)?$/,
     /^(total( sleep)?( time)?|time (asleep|slept))$/,
   ],
-  offset: [/^(utc offset|time ?zone( offset)?|tz)$/],
+  timeZone: [/^(utc offset|time ?zone( offset)?|tz)$/],
   activity: [
     /^(activity( type| name)?|aktivität|activité|actividad)$/,
     /^((record|event|entry|log) (type|category)|category|event)$/,
@@ -97,7 +97,7 @@ export function findColumns(columnNames: readonly string[]): Columns {
         : findIndex('end', 'endDate'),
     endDate: findIndex('endDate'),
     duration,
-    offset: findIndex('offset'),
+    timeZone: findIndex('timeZone'),
     activity: findIndex('activity'),
     stage: findIndex('stage'),
     child: findIndex('child'),

@@ -15,7 +15,7 @@ import {getInstantMs, type GetZoneOffsetMs, type Timestamp} from './timestamps';
 import {createZoneOffsetGetter} from './timeZones';
 
 const TIME_FIELDS = ['start', 'end'] as const;
-const LATEST_BEDTIME_MS = 5 * HOUR_MS;
+const BEDTIME_CUTOFF_MS = 5 * HOUR_MS;
 const LOCAL_ZONE = /^(local( time)?)?$/i;
 
 export type RowRange = TimeRange & {lineNumber: number};
@@ -61,7 +61,7 @@ function resolveEndMs({start, end}: SleepRow, calendar: Calendar): number {
 
 /** Returns the row's time zone cell if one of its times depends on it, and otherwise an empty string. */
 function getZoneName({row, start, end}: SleepRow): string {
-  const zoneName = getCell(row, row.table.columns.offset);
+  const zoneName = getCell(row, row.table.columns.timeZone);
   const isNeeded =
     !LOCAL_ZONE.test(zoneName) &&
     [start, end].some(time => time.kind === 'clock' && time.offsetMs === null);
@@ -75,7 +75,7 @@ function isBedtimeAfterMidnight({row, start}: SleepRow): boolean {
     columns.endDate === NO_COLUMN &&
     start.kind === 'clock' &&
     start.isTimeOnly &&
-    start.clockMs < LATEST_BEDTIME_MS
+    start.clockMs < BEDTIME_CUTOFF_MS
   );
 }
 
@@ -144,7 +144,7 @@ export async function readRanges(
   onBatchEnd: OnBatchEnd,
 ): Promise<{ranges: RowRange[]; skippedRows: SkippedRow[]}> {
   const getDate = memoizeByText(text => parseDate(text, dateOrder, nowMs));
-  const findZone = memoizeByText(createZoneOffsetGetter);
+  const findZoneOffsetGetter = memoizeByText(createZoneOffsetGetter);
   const ranges: RowRange[] = [];
   const skippedRows: SkippedRow[] = [];
 
@@ -153,7 +153,7 @@ export async function readRanges(
     if (zoneName === '') {
       return readRange(sleepRow, {getDate});
     }
-    const getZoneOffsetMs = findZone(zoneName);
+    const getZoneOffsetMs = findZoneOffsetGetter(zoneName);
     return getZoneOffsetMs
       ? readRange(sleepRow, {getDate, getZoneOffsetMs})
       : {code: 'unknownTimeZone', value: zoneName};

@@ -38,7 +38,7 @@ function readTimestamp(
   return parseTimestamp(
     getCell(row, timeIndex),
     dateIndex === timeIndex ? '' : getCell(row, dateIndex),
-    isUtc ? 0 : parseOffsetMs(getCell(row, columns.offset)),
+    isUtc ? 0 : parseOffsetMs(getCell(row, columns.timeZone)),
   );
 }
 
